@@ -1,0 +1,3 @@
+export const billingSql = ``;
+
+export interface BillingTables {}

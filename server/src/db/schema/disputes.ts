@@ -1,0 +1,3 @@
+export const disputesSql = ``;
+
+export interface DisputeTables {}

@@ -1,0 +1,3 @@
+export const supportSql = ``;
+
+export interface SupportTables {}

@@ -1,0 +1,4 @@
+import type { Context } from '../../context';
+import type { Job } from '../../platform/jobs';
+
+export const authJobs: Job<Context>[] = [];

@@ -1,0 +1,4 @@
+import type { invoicesEndpoints } from '@ppc/core/contract/invoices';
+import type { Handlers } from '../../handler';
+
+export const invoicesHandlers: Handlers<typeof invoicesEndpoints> = {};

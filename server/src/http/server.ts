@@ -1,0 +1,50 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import { notFound, refused } from '../refusal';
+import type { Settings } from '../settings';
+import { sendError } from './errors';
+
+const BODY_LIMIT_BYTES = 1024 * 1024;
+// Room for a switch's 200-character call id, percent-encoded.
+const PARAM_LIMIT = 2400;
+
+export async function createServer(
+  settings: Settings,
+  logger: FastifyServerOptions['logger'] = false,
+): Promise<FastifyInstance> {
+  const app = Fastify({
+    logger,
+    // URLs carry signatures and caller numbers.
+    disableRequestLogging: true,
+    trustProxy: settings.trustProxy,
+    bodyLimit: BODY_LIMIT_BYTES,
+    routerOptions: { maxParamLength: PARAM_LIMIT },
+    frameworkErrors: sendError,
+  });
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw notFound();
+  });
+
+  // Clients that always send this content type may still send no body.
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (_request, body, done) => {
+    try {
+      done(null, body === '' ? undefined : JSON.parse(body as string));
+    } catch {
+      done(refused('malformed', 'The body is not valid JSON.'));
+    }
+  });
+
+  await app.register(helmet, {
+    // A phone on the local network reaches the stand-in over plain HTTP.
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+  });
+  // Tokens travel in a header and never in a cookie, so other origins gain nothing.
+  await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
+  await app.register(rateLimit, { global: false });
+  return app;
+}

@@ -1,0 +1,14 @@
+export type PaymentStatus = 'confirmed' | 'declined' | 'pending';
+
+export interface Payment {
+  fundingId: string;
+  amountCents: number;
+  card?: string;
+}
+
+export interface PaymentGateway {
+  collect(payment: Payment): Promise<PaymentStatus>;
+}
+
+/** The money arrives outside the system, and an admin confirms it. */
+export const bankTransfer: PaymentGateway = { collect: async () => 'pending' };
