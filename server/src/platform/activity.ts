@@ -1,13 +1,22 @@
 import { newId } from '../db/ids';
 import type { Db } from '../db/tables';
+import type { Clock } from './clock';
 
-export interface Activity {
+/** Who is acting, and when. */
+export interface Actor {
+  actorUserId: string;
+  atMs: number;
+}
+
+export function actorOf({ userId }: { userId: string }, clock: Clock): Actor {
+  return { actorUserId: userId, atMs: clock.nowMs() };
+}
+
+export interface Activity extends Actor {
   /** The workspace that was acted on. */
   workspaceId: string;
-  actorUserId: string;
   /** A finished sentence, such as "Confirmed a funding of 200.00". */
   summary: string;
-  atMs: number;
 }
 
 /** Records an admin's or partner's action on money or access, in the transaction that takes it. */
