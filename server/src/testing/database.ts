@@ -4,17 +4,18 @@ import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { PGlite } from '@electric-sql/pglite';
 import pg from 'pg';
-import serverPackage from '../../package.json';
+import manifest from '../../../package.json';
 import { migrate } from '../db/migrate';
 import { migrations } from '../db/migrations';
 import { openDatabase, type Database } from '../db/open';
 import { connectPglite } from '../db/pools';
+import { packagePath } from '../packagePath';
 
-const CACHE_DIR = join(import.meta.dirname, '../../../node_modules/.cache/test-database');
+const CACHE_DIR = packagePath('node_modules/.cache/test-database');
 
 /** A migrated, empty database as a tar, kept between runs: loading it is far quicker. */
 async function migratedSnapshot(): Promise<Blob> {
-  const inputs = JSON.stringify([migrations, serverPackage.dependencies['@electric-sql/pglite']]);
+  const inputs = JSON.stringify([migrations, manifest.dependencies['@electric-sql/pglite']]);
   const path = join(CACHE_DIR, `${createHash('sha1').update(inputs).digest('hex')}.tar`);
   if (!existsSync(path)) {
     const pglite = await PGlite.create({ initDbStartParams: ['--wal-segsize=1'] });
