@@ -1,0 +1,110 @@
+import type { CallRow } from '../db/schema/calls';
+import type { CallMeasures, WalletEntryRow } from '../db/schema/ledger';
+import type { Tables } from '../db/tables';
+import { DAY_MS, floorTo } from '../platform/localTime';
+import { getOrAdd } from '../platform/maps';
+import { SPANS_MS } from './totals';
+
+export const TALK_STEP_SEC = 5;
+/** The longest buffer that a bid can have. Longer calls share the last step. */
+export const LAST_TALK_STEP_SEC = 3600;
+
+type Parties = Pick<CallRow, 'buyerWorkspaceId' | 'campaignId' | 'publisherWorkspaceId'>;
+
+const NOTHING: CallMeasures = {
+  calls: 0,
+  answered: 0,
+  qualified: 0,
+  unsold: 0,
+  retried: 0,
+  talkSec: 0,
+  qualifiedTalkSec: 0,
+  spendCents: 0,
+  revenueCents: 0,
+  creditCents: 0,
+  payoutCents: 0,
+  partnerMarginCents: 0,
+};
+
+/** What one transaction adds to each table of totals. */
+export class Rollups {
+  readonly callTotals = new Map<string, Tables['callTotals']>();
+  readonly statementLines = new Map<string, Tables['statementLines']>();
+  readonly talkTimes = new Map<string, Tables['talkTimes']>();
+  readonly bidDays = new Map<string, Tables['bidDays']>();
+
+  /** Counts an ended call, or with -1 takes it out again. */
+  countCall(call: CallRow, sign: 1 | -1 = 1): void {
+    const { campaignId, bidId, capDay, durationSec } = call;
+    if (!campaignId) return;
+    const answered = call.state === 'completed';
+    for (const totals of this.totalsAt(call.startedAtMs, call)) {
+      totals.calls += sign;
+      if (answered) totals.answered += sign;
+      if (call.qualified) totals.qualified += sign;
+      if (!bidId) totals.unsold += sign;
+      if (call.ordinal > 1) totals.retried += sign;
+      totals.talkSec += sign * durationSec;
+      if (call.qualified) totals.qualifiedTalkSec += sign * durationSec;
+      totals.spendCents += sign * call.chargeCents;
+    }
+    if (answered) {
+      const dayMs = floorTo(call.startedAtMs, DAY_MS);
+      const fromSec = Math.min(floorTo(durationSec, TALK_STEP_SEC), LAST_TALK_STEP_SEC);
+      const blank = { campaignId, dayMs, fromSec, calls: 0 };
+      getOrAdd(this.talkTimes, `${campaignId} ${dayMs} ${fromSec}`, () => blank).calls += sign;
+    }
+    if (bidId && capDay && call.chargeCents > 0) {
+      const blank = { bidId, day: capDay, chargedCalls: 0, spendCents: 0 };
+      const day = getOrAdd(this.bidDays, bidId + capDay, () => blank);
+      day.chargedCalls += sign;
+      day.spendCents += sign * call.chargeCents;
+    }
+  }
+
+  /** Counts a charge or a credit. A call's credit takes its payout and margin back. */
+  countEntry(entry: WalletEntryRow, call: CallRow | undefined): void {
+    const { workspaceId, period, amountCents } = entry;
+    const isCharge = entry.type === 'charge';
+    const sign = isCharge ? 1 : -1;
+    const campaignId = call?.campaignId ?? null;
+    const marginCents = sign * (call?.partnerMarginCents ?? 0);
+    const parties = call ?? { buyerWorkspaceId: workspaceId, campaignId, publisherWorkspaceId: null };
+
+    for (const totals of this.totalsAt(entry.createdAtMs, parties)) {
+      if (isCharge) totals.revenueCents -= amountCents;
+      else totals.creditCents += amountCents;
+      totals.payoutCents += sign * (call?.payoutCents ?? 0);
+      totals.partnerMarginCents += marginCents;
+    }
+    const line = getOrAdd(this.statementLines, workspaceId + period + campaignId, () => ({
+      workspaceId,
+      period,
+      campaignId,
+      chargedCalls: 0,
+      chargeCents: 0,
+      creditCents: 0,
+      partnerMarginCents: 0,
+    }));
+    if (isCharge) line.chargedCalls += 1;
+    if (isCharge) line.chargeCents -= amountCents;
+    else line.creditCents += amountCents;
+    line.partnerMarginCents += marginCents;
+  }
+
+  private totalsAt(atMs: number, parties: Parties): CallMeasures[] {
+    const { buyerWorkspaceId, campaignId, publisherWorkspaceId } = parties;
+    return SPANS_MS.map((spanMs, tier) => {
+      const bucketMs = floorTo(atMs, spanMs);
+      const key = `${tier} ${bucketMs / spanMs} ${buyerWorkspaceId}${campaignId}${publisherWorkspaceId}`;
+      return getOrAdd(this.callTotals, key, () => ({
+        ...NOTHING,
+        buyerWorkspaceId,
+        spanMs,
+        bucketMs,
+        campaignId,
+        publisherWorkspaceId,
+      }));
+    });
+  }
+}
