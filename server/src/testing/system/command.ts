@@ -1,0 +1,48 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { packagePath } from '../../packagePath';
+
+export type Env = Record<string, string>;
+
+export interface CommandOptions {
+  env?: Env;
+  /** Node's own arguments, such as `--import`. */
+  nodeArgs?: string[];
+  /** The built command to run, where it is not this checkout's. */
+  cli?: string;
+}
+
+export interface RunningCommand {
+  child: ChildProcess;
+  /** Everything printed so far, on both streams. */
+  output(): string;
+  /** The exit code, or null after a kill. */
+  exited: Promise<number | null>;
+}
+
+/** Starts the built command. It inherits no setting from the shell that runs the tests. */
+export function spawnCommand(args: string[], options: CommandOptions): RunningCommand {
+  const { env, nodeArgs = [], cli = packagePath('dist/cli.js') } = options;
+  const child = spawn(process.execPath, [...nodeArgs, cli, ...args], {
+    env: { PATH: process.env.PATH, ...env },
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
+  let printed = '';
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (printed += text));
+
+  const kill = () => child.kill('SIGKILL');
+  process.once('exit', kill);
+  const exited = once(child, 'close').then(([code]) => {
+    process.off('exit', kill);
+    return code as number | null;
+  });
+  return { child, output: () => printed, exited };
+}
+
+export async function runCommand(
+  args: string[],
+  env: Env,
+): Promise<{ code: number | null; output: string }> {
+  const { exited, output } = spawnCommand(args, { env });
+  return { code: await exited, output: output() };
+}
