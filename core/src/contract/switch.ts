@@ -12,7 +12,14 @@ export const REJECT_REASONS = [
 ] as const;
 export type RejectReason = (typeof REJECT_REASONS)[number];
 
-const SWITCH_END_REASONS = ['caller', 'buyer', 'max_length', 'cancelled', 'failed', 'lost'] as const;
+const SWITCH_END_REASONS = [
+  'caller',
+  'buyer',
+  'max_length',
+  'cancelled',
+  'failed',
+  'lost',
+] as const;
 
 /** The last two are the server's own, for a call whose end has not come. */
 export const END_REASONS = [...SWITCH_END_REASONS, 'timed_out', 'closed_by_admin'] as const;

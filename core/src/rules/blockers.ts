@@ -81,6 +81,9 @@ export function bidStatus(
   return callsToday >= terms.dailyCap ? 'capped' : 'active';
 }
 
-export function effectiveMinimumCents(minBidCents: number, partnerPriceCents: number | null): number {
+export function effectiveMinimumCents(
+  minBidCents: number,
+  partnerPriceCents: number | null,
+): number {
   return Math.max(minBidCents, partnerPriceCents ?? 0);
 }

@@ -69,7 +69,11 @@ export class Rollups {
     const sign = isCharge ? 1 : -1;
     const campaignId = call?.campaignId ?? null;
     const marginCents = sign * (call?.partnerMarginCents ?? 0);
-    const parties = call ?? { buyerWorkspaceId: workspaceId, campaignId, publisherWorkspaceId: null };
+    const parties = call ?? {
+      buyerWorkspaceId: workspaceId,
+      campaignId,
+      publisherWorkspaceId: null,
+    };
 
     for (const totals of this.totalsAt(entry.createdAtMs, parties)) {
       if (isCharge) totals.revenueCents -= amountCents;

@@ -66,5 +66,9 @@ export function totalsByRange(
       as s(range_index, span_ms, from_ms, to_ms)
     join call_totals t
       on t.span_ms = s.span_ms and t.bucket_ms >= s.from_ms and t.bucket_ms < s.to_ms)`;
-  return db.selectFrom(rows.as('callTotals')) as SelectQueryBuilder<RangedTables, 'callTotals', object>;
+  return db.selectFrom(rows.as('callTotals')) as SelectQueryBuilder<
+    RangedTables,
+    'callTotals',
+    object
+  >;
 }

@@ -8,7 +8,10 @@ const addTo = (table: string, constraint: string, columns: string): string => `
   if changes ? '${table}' then
     insert into ${table} as t select * from ${rowsOf(table)}
     on conflict on constraint ${constraint} do update
-    set ${columns.split(/\s+/).map((name) => `${name} = t.${name} + excluded.${name}`).join(', ')};
+    set ${columns
+      .split(/\s+/)
+      .map((name) => `${name} = t.${name} + excluded.${name}`)
+      .join(', ')};
   end if;`;
 
 const watch = (table: string, events = 'insert or update or delete'): string => `

@@ -1,0 +1,56 @@
+import { findBlocker, lineState, type Blocker, type LineState } from '@ppc/core/rules/blockers';
+import { DEFAULT_PRIORITY, type Rank } from '@ppc/core/rules/ranking';
+import { availableCents } from '../ledger/wallets';
+import { localTime } from '../platform/localTime';
+import type { Bid, Line } from './market';
+import type { Usage } from './usage';
+
+/** Where a bid stands at one moment. The router and the screens both start from this. */
+export interface Assessment extends Rank {
+  bid: Bid;
+  /** The workspace's local day. */
+  day: string;
+  blocker: Blocker | null;
+  /** One for each of `bid.lines`. */
+  lineStates: LineState[];
+}
+
+function freeLines({ destination, campaignCap }: Line, campaignId: string, usage: Usage): number {
+  const inUse = usage.linesInUse(destination.id);
+  const free = destination.concurrencyCap - inUse.total;
+  if (campaignCap === null) return free;
+  return Math.min(free, campaignCap - (inUse.byCampaign.get(campaignId) ?? 0));
+}
+
+/** The priority of the best line that can ring, or of the best line if none can. */
+function bestPriority(lines: Line[], states: LineState[]): number {
+  const canRing = states.includes('receiving');
+  const best = lines.reduce(
+    (lowest, { priority }, index) =>
+      !canRing || states[index] === 'receiving' ? Math.min(lowest, priority) : lowest,
+    Infinity,
+  );
+  return best === Infinity ? DEFAULT_PRIORITY : best;
+}
+
+export function assess(bid: Bid, usage: Usage, nowMs: number): Assessment {
+  const local = localTime(nowMs, bid.timeZone);
+  const today = usage.bidDay(bid.id, local.day);
+  const lineStates = bid.lines.map((line) =>
+    lineState(line.destination, local, freeLines(line, bid.campaignId, usage)),
+  );
+  return {
+    bid,
+    day: local.day,
+    lineStates,
+    blocker: findBlocker(bid, {
+      callsToday: today.chargedCalls,
+      inFlightToday: today.inFlight,
+      lines: lineStates,
+      availableCents: availableCents(usage.wallet(bid.workspaceId)),
+    }),
+    lastInLine: usage.streak(bid.id).penaltyUntilMs > nowMs,
+    priority: bestPriority(bid.lines, lineStates),
+    rankCents: bid.rankCents,
+  };
+}

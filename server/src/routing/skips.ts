@@ -1,0 +1,32 @@
+import type { SkipReason } from '@ppc/core/rules/blockers';
+import type { Db } from '../db/tables';
+import { writeAside } from '../ledger/write';
+import { getOrAdd } from '../platform/maps';
+import type { Entrant } from './auction';
+
+type CallsByReason = Map<SkipReason, number>;
+
+const newMap = <Key, Value>(): Map<Key, Value> => new Map();
+
+/** Counts the calls that each bid did not get. They are advice, so a crash may lose the last few. */
+export class SkipTally {
+  private byDayAndBid = new Map<string, Map<string, CallsByReason>>();
+
+  count(entrants: Entrant[]): void {
+    for (const { bid, day, outcome } of entrants) {
+      if (outcome === 'won' || outcome === 'already_tried') continue;
+      const calls = getOrAdd(getOrAdd(this.byDayAndBid, day, newMap), bid.id, newMap);
+      calls.set(outcome, (calls.get(outcome) ?? 0) + 1);
+    }
+  }
+
+  async flush(db: Db): Promise<void> {
+    const bidSkips = [...this.byDayAndBid].flatMap(([day, bids]) =>
+      [...bids].flatMap(([bidId, reasons]) =>
+        [...reasons].map(([reason, calls]) => ({ bidId, day, reason, calls })),
+      ),
+    );
+    this.byDayAndBid = new Map();
+    if (bidSkips.length > 0) await writeAside(db, { bidSkips });
+  }
+}
