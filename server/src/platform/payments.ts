@@ -7,6 +7,7 @@ export interface Payment {
 }
 
 export interface PaymentGateway {
+  /** May be asked twice for one `fundingId`, and must then collect once. */
   collect(payment: Payment): Promise<PaymentStatus>;
 }
 

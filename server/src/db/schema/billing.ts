@@ -25,6 +25,17 @@ create table adjustments (
   created_at_ms bigint not null
 );
 
+create table invoices (
+  id uuid primary key,
+  workspace_id uuid not null references workspaces,
+  period text not null,
+  period_start_ms bigint not null,
+  status text not null,
+  unique (workspace_id, period)
+);
+create index on invoices (period_start_ms, id);
+create index on invoices (workspace_id) where status = 'open';
+
 create table operator_texts (
   kind text not null,
   version integer not null,
@@ -53,6 +64,15 @@ export interface BillingTables {
     reason: string;
     requestDigest: string;
     createdAtMs: number;
+  };
+  /** Its figures are the month's `statementLines`, so they cannot differ from the ledger's. */
+  invoices: {
+    id: string;
+    workspaceId: string;
+    period: string;
+    /** The month's start in UTC, for ordering only. */
+    periodStartMs: number;
+    status: 'open' | 'paid';
   };
   operatorTexts: {
     kind: 'bankInstructions' | 'serviceTerms';

@@ -1,7 +1,7 @@
 import type { OperatorTexts } from '@ppc/core/contract/adminBilling';
 import type { Db, Tables, Trx } from '../../db/tables';
-import type { Member } from '../../handler';
-import { recordActivity } from '../../platform/activity';
+import { lockBooks } from '../../ledger/wallets';
+import { recordActivity, type Actor } from '../../platform/activity';
 
 type TextKind = Tables['operatorTexts']['kind'];
 
@@ -49,19 +49,12 @@ export async function readTexts(db: Db): Promise<OperatorTexts> {
 /** Old versions are kept, since an application records the one that it agreed to. */
 export async function saveTexts(
   trx: Trx,
-  admin: Member,
+  actor: Actor,
+  platformId: string,
   texts: Partial<Record<TextKind, string>>,
-  nowMs: number,
 ): Promise<void> {
-  const workspaceId = admin.workspace.id;
   // Two admins saving at once take turns, and so get a version each.
-  await trx
-    .selectFrom('workspaces')
-    .select('id')
-    .where('id', '=', workspaceId)
-    .forNoKeyUpdate()
-    .execute();
-
+  await lockBooks(trx);
   for (const kind of KINDS) {
     const body = texts[kind];
     const current = await currentText(trx, kind);
@@ -69,9 +62,9 @@ export async function saveTexts(
     const version = current.version + 1;
     await trx
       .insertInto('operatorTexts')
-      .values({ kind, version, body, createdAtMs: nowMs })
+      .values({ kind, version, body, createdAtMs: actor.atMs })
       .execute();
     const summary = `Published version ${version} of the ${NAMES[kind]}`;
-    await recordActivity(trx, { workspaceId, actorUserId: admin.userId, summary, atMs: nowMs });
+    await recordActivity(trx, { ...actor, workspaceId: platformId, summary });
   }
 }
