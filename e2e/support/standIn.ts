@@ -1,3 +1,4 @@
+import { isMfaDue } from '@ppc/core/access/mfa';
 import { Actor } from '../../server/src/testing/system/actor';
 import type { Server } from '../../server/src/testing/system/server';
 
@@ -18,7 +19,7 @@ export function standInOf({ url }: Server): StandIn {
       actor.token = (await actor.call('logIn', { body: login })).token;
       const { user, memberships } = await actor.call('getMe');
       actor.workspaceId = memberships[0]?.workspaceId;
-      if (memberships[0]?.role === 'admin') {
+      if (memberships[0] && isMfaDue(memberships[0].role, null, Date.now())) {
         if (!user.mfaEnrolled) await actor.call('enrollMfa');
         actor.token = (await actor.call('verifyMfa', { body: { code: standIn.mfaCode } })).token;
       }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import { forwardedFor, type Identity } from '../../server/src/testing/system/actor';
 import { Marketplace } from '../../server/src/testing/system/marketplace';
@@ -35,7 +36,7 @@ async function visit(page: Page, { url, token, workspaceId }: Visitor, path = '/
       localStorage.clear();
       if (session.token) localStorage.setItem(key, JSON.stringify(session));
     },
-    { key: SESSION_KEY, session: { token, workspaceId } },
+    { key: SESSION_KEY, session: { token, workspaceId, signInId: randomUUID(), mfaVerifiedAtMs: Date.now() } },
   );
   await page.goto(`${url}/console${path}`);
   return page;

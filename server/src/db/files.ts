@@ -12,14 +12,17 @@ export function syncPath(path: string): void {
   }
 }
 
+/** Flushes a file, or a folder with all that is in it. */
+export function syncTree(path: string): void {
+  if (fs.statSync(path).isDirectory()) {
+    for (const name of fs.readdirSync(path)) syncTree(join(path, name));
+  }
+  syncPath(path);
+}
+
 /** Puts a finished file or folder in its place, so that a crash leaves all of it or none. */
 export function publish(draft: string, path: string): void {
-  if (fs.statSync(draft).isDirectory()) {
-    for (const name of fs.readdirSync(draft, { recursive: true, encoding: 'utf8' })) {
-      syncPath(join(draft, name));
-    }
-  }
-  syncPath(draft);
+  syncTree(draft);
   fs.renameSync(draft, path);
   syncPath(dirname(path));
 }

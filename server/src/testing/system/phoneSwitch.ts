@@ -13,12 +13,12 @@ export class PhoneSwitch extends Actor {
   }
 
   async answer({ callId }: { callId: string }): Promise<void> {
-    await this.call('reportEvents', { body: { events: [{ type: 'answered', callId }] } });
+    await this.call('reportCallEvents', { body: { events: [{ type: 'answered', callId }] } });
   }
 
   async end({ callId }: { callId: string }, talkSec: number): Promise<void> {
     const ended = { type: 'ended' as const, callId, talkMs: talkSec * 1000 };
-    await this.call('reportEvents', { body: { events: [ended] } });
+    await this.call('reportCallEvents', { body: { events: [ended] } });
   }
 
   /** A whole call, from ring to hang-up. */
