@@ -4,8 +4,10 @@ import { adminApplicationsEndpoints } from './adminApplications';
 import { adminBillingEndpoints } from './adminBilling';
 import { adminCallsEndpoints } from './adminCalls';
 import { adminCampaignsEndpoints } from './adminCampaigns';
+import { adminOffersEndpoints } from './adminOffers';
 import { adminOverviewEndpoints } from './adminOverview';
 import { adminReportsEndpoints } from './adminReports';
+import { adminRoutingEndpoints } from './adminRouting';
 import { affiliatesEndpoints } from './affiliates';
 import { applicationsEndpoints } from './applications';
 import { authEndpoints } from './auth';
@@ -29,8 +31,10 @@ export const contract = {
   ...adminBillingEndpoints,
   ...adminCallsEndpoints,
   ...adminCampaignsEndpoints,
+  ...adminOffersEndpoints,
   ...adminOverviewEndpoints,
   ...adminReportsEndpoints,
+  ...adminRoutingEndpoints,
   ...affiliatesEndpoints,
   ...applicationsEndpoints,
   ...authEndpoints,

@@ -4,8 +4,10 @@ import { adminApplicationsHandlers } from '../features/adminApplications/handler
 import { adminBillingHandlers } from '../features/adminBilling/handlers';
 import { adminCallsHandlers } from '../features/adminCalls/handlers';
 import { adminCampaignsHandlers } from '../features/adminCampaigns/handlers';
+import { adminOffersHandlers } from '../features/adminOffers/handlers';
 import { adminOverviewHandlers } from '../features/adminOverview/handlers';
 import { adminReportsHandlers } from '../features/adminReports/handlers';
+import { adminRoutingHandlers } from '../features/adminRouting/handlers';
 import { affiliatesHandlers } from '../features/affiliates/handlers';
 import { applicationsHandlers } from '../features/applications/handlers';
 import { authHandlers } from '../features/auth/handlers';
@@ -29,8 +31,10 @@ export const handlers: Handlers<Contract> = {
   ...adminBillingHandlers,
   ...adminCallsHandlers,
   ...adminCampaignsHandlers,
+  ...adminOffersHandlers,
   ...adminOverviewHandlers,
   ...adminReportsHandlers,
+  ...adminRoutingHandlers,
   ...affiliatesHandlers,
   ...applicationsHandlers,
   ...authHandlers,
