@@ -1,13 +1,9 @@
 import type { z } from 'zod';
 import { adminAccessEndpoints } from './adminAccess';
-import { adminApplicationsEndpoints } from './adminApplications';
 import { adminBillingEndpoints } from './adminBilling';
 import { adminCallsEndpoints } from './adminCalls';
-import { adminCampaignsEndpoints } from './adminCampaigns';
-import { adminOffersEndpoints } from './adminOffers';
 import { adminOverviewEndpoints } from './adminOverview';
 import { adminReportsEndpoints } from './adminReports';
-import { adminRoutingEndpoints } from './adminRouting';
 import { affiliatesEndpoints } from './affiliates';
 import { applicationsEndpoints } from './applications';
 import { authEndpoints } from './auth';
@@ -27,14 +23,10 @@ import { walletEndpoints } from './wallet';
 /** Every endpoint once: the source of the server's routes, the OpenAPI document and the client. */
 export const contract = {
   ...adminAccessEndpoints,
-  ...adminApplicationsEndpoints,
   ...adminBillingEndpoints,
   ...adminCallsEndpoints,
-  ...adminCampaignsEndpoints,
-  ...adminOffersEndpoints,
   ...adminOverviewEndpoints,
   ...adminReportsEndpoints,
-  ...adminRoutingEndpoints,
   ...affiliatesEndpoints,
   ...applicationsEndpoints,
   ...authEndpoints,
