@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { Chip, type Option } from './Chip';
+import { Row } from './Row';
+
+interface Props<Value extends string> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+}
+
+export function ChipGroup<Value extends string>(props: Props<Value>): ReactNode {
+  const { label, options, value, onChange } = props;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={{ flexGrow: 0 }}
+    >
+      <Row role="radiogroup" aria-label={label}>
+        {options.map((option) => (
+          <Chip
+            key={option.value}
+            role="radio"
+            label={option.label}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </Row>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+/** False in a tab that is mounted but not on top, and while the app is in the background. */
+export function useIsShown(): boolean {
+  const inFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  return useIsFocused() && inFront;
+}
