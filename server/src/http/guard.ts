@@ -13,7 +13,7 @@ export function createGuard(app: FastifyInstance, ctx: Context): Guard {
   const countRequest = app.createRateLimit({
     max: ctx.settings.rateLimitPerMin,
     timeWindow: 60_000,
-    keyGenerator: (request) => userIds.get(request),
+    keyGenerator: (request) => userIds.get(request) ?? request.ip,
   });
 
   return async (access, request) => {

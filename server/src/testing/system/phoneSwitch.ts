@@ -8,7 +8,12 @@ type Routed = ReplyOf<'routeCall'> & { callId: string };
 /** Places calls as a phone switch does. */
 export class PhoneSwitch extends Actor {
   async ring(campaign: { id: string }, request: RouteRequest = {}): Promise<Routed> {
-    const body = { callId: randomUUID(), campaignId: campaign.id, from: '+15125550142', ...request };
+    const body = {
+      callId: randomUUID(),
+      campaignId: campaign.id,
+      from: '+15125550142',
+      ...request,
+    };
     return { ...(await this.call('routeCall', { body })), callId: body.callId };
   }
 
