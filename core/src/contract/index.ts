@@ -19,6 +19,7 @@ import { supportEndpoints } from './support';
 import { switchEndpoints } from './switch';
 import { teamEndpoints } from './team';
 import { walletEndpoints } from './wallet';
+import { workspaceEndpoints } from './workspace';
 
 /** Every endpoint once: the source of the server's routes, the OpenAPI document and the client. */
 export const contract = {
@@ -42,6 +43,7 @@ export const contract = {
   ...switchEndpoints,
   ...teamEndpoints,
   ...walletEndpoints,
+  ...workspaceEndpoints,
 };
 
 export type Contract = typeof contract;

@@ -19,6 +19,7 @@ import { supportHandlers } from '../features/support/handlers';
 import { switchHandlers } from '../features/switch/handlers';
 import { teamHandlers } from '../features/team/handlers';
 import { walletHandlers } from '../features/wallet/handlers';
+import { workspaceHandlers } from '../features/workspace/handlers';
 import type { Handlers } from '../handler';
 
 export const handlers: Handlers<Contract> = {
@@ -42,4 +43,5 @@ export const handlers: Handlers<Contract> = {
   ...switchHandlers,
   ...teamHandlers,
   ...walletHandlers,
+  ...workspaceHandlers,
 };

@@ -11,18 +11,41 @@ create table users (
   password_hash text,
   email_proven boolean not null default false,
   mfa_secret text,
+  mfa_pending_secret text,
+  mfa_last_step bigint,
   created_at_ms bigint not null
 );
+create index on users (created_at_ms, id);
 
 create table sessions (
   id uuid primary key,
   user_id uuid not null references users,
   token_hash text not null unique,
   mfa_verified_at_ms bigint,
+  link_redeemed_at_ms bigint,
   created_at_ms bigint not null,
   expires_at_ms bigint not null
 );
 create index on sessions (user_id);
+
+create table sign_in_links (
+  code_hash text primary key,
+  email text not null,
+  is_mailed boolean not null,
+  expires_at_ms bigint not null
+);
+create index on sign_in_links (email);
+
+create table attempts (key text primary key, count integer not null, expires_at_ms bigint not null);
+
+create table outbox (
+  id uuid primary key,
+  sealed_mail text not null,
+  failures integer not null default 0,
+  due_at_ms bigint not null,
+  expires_at_ms bigint not null
+);
+create index on outbox (due_at_ms);
 
 create table workspaces (
   id uuid primary key,
@@ -40,6 +63,7 @@ create table workspaces (
 );
 create unique index one_platform on workspaces (kind) where kind = 'platform';
 create index on workspaces (partner_id);
+create index on workspaces (created_at_ms, id);
 
 create table memberships (
   id uuid primary key,
@@ -49,7 +73,7 @@ create table memberships (
   status text not null,
   invite_email text,
   invite_code_hash text,
-  invited_by uuid references users,
+  inviter_membership_id uuid references memberships,
   expires_at_ms bigint,
   created_at_ms bigint not null
 );
@@ -90,6 +114,9 @@ export interface AccountTables {
     passwordHash: string | null;
     emailProven: Generated<boolean>;
     mfaSecret: string | null;
+    /** Becomes `mfaSecret` with its first right code. Both are sealed. */
+    mfaPendingSecret: string | null;
+    mfaLastStep: number | null;
     createdAtMs: number;
   };
   sessions: {
@@ -97,7 +124,17 @@ export interface AccountTables {
     userId: string;
     tokenHash: string;
     mfaVerifiedAtMs: number | null;
+    linkRedeemedAtMs: number | null;
     createdAtMs: number;
+    expiresAtMs: number;
+  };
+  signInLinks: { codeHash: string; email: string; isMailed: boolean; expiresAtMs: number };
+  attempts: { key: string; count: number; expiresAtMs: number };
+  outbox: {
+    id: string;
+    sealedMail: string;
+    failures: Generated<number>;
+    dueAtMs: number;
     expiresAtMs: number;
   };
   workspaces: {
@@ -122,7 +159,7 @@ export interface AccountTables {
     status: 'invited' | 'active' | 'removed';
     inviteEmail: string | null;
     inviteCodeHash: string | null;
-    invitedBy: string | null;
+    inviterMembershipId: string | null;
     expiresAtMs: number | null;
     createdAtMs: number;
   };
