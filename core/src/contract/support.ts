@@ -56,7 +56,12 @@ export const supportEndpoints = {
     body: z.object({ subject: name, body: requiredNote }),
     output: ticketSchema,
   }),
-  getTicket: endpoint({ ...read, path: '/tickets/:id', summary: 'A ticket', access: 'support.use' }),
+  getTicket: endpoint({
+    ...read,
+    path: '/tickets/:id',
+    summary: 'A ticket',
+    access: 'support.use',
+  }),
   listTicketMessages: endpoint({
     ...thread,
     path: '/tickets/:id/messages',

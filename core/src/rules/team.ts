@@ -23,7 +23,9 @@ interface Seat {
 export function whyIrreplaceable(member: Seat, team: readonly Seat[]): string | null {
   const { id, role, status } = member;
   if (status !== 'active' || role === 'member') return null;
-  const hasPeer = team.some((seat) => seat.id !== id && seat.role === role && seat.status === status);
+  const hasPeer = team.some(
+    (seat) => seat.id !== id && seat.role === role && seat.status === status,
+  );
   return hasPeer
     ? null
     : `The last ${role} cannot be removed or demoted. Add another ${role} first.`;

@@ -1,19 +1,21 @@
 import type { Context } from '../../context';
-import type { Db } from '../../db/tables';
+import type { Trx } from '../../db/tables';
 import type { Member } from '../../handler';
-import { recordActivity } from '../../platform/activity';
+import { actorOf, recordActivity } from '../../platform/activity';
 
-export type Recorder = (workspaceId: string, summary: string) => Promise<void>;
+type Recorder = (workspaceId: string, summary: string) => Promise<void>;
 
 /** Runs an admin's change in one transaction with its record. */
 export function acting<Result>(
   { db, clock }: Context,
   admin: Member,
-  change: (trx: Db, record: Recorder) => Promise<Result>,
+  change: (trx: Trx, record: Recorder) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction().execute((trx) =>
-    change(trx, (workspaceId, summary) =>
-      recordActivity(trx, { workspaceId, summary, actorUserId: admin.userId, atMs: clock.nowMs() }),
-    ),
-  );
+  return db
+    .transaction()
+    .execute((trx) =>
+      change(trx, (workspaceId, summary) =>
+        recordActivity(trx, { workspaceId, summary, ...actorOf(admin, clock) }),
+      ),
+    );
 }

@@ -23,14 +23,28 @@ export const adminAccessHandlers: Handlers<typeof adminAccessEndpoints> = {
     acting(ctx, caller, async (trx, record) => {
       const { country, timeZone } = caller.workspace;
       const createdAtMs = ctx.clock.nowMs();
-      const { id } = await createWorkspace(trx, { kind, name, country, timeZone, status: 'approved', createdAtMs });
-      const invitation = await invite(ctx, trx, { inviter: caller, workspaceId: id, email, role: kind, origin });
+      const { id } = await createWorkspace(trx, {
+        kind,
+        name,
+        country,
+        timeZone,
+        status: 'approved',
+        createdAtMs,
+      });
+      const invitation = await invite(ctx, trx, {
+        inviter: caller,
+        workspaceId: id,
+        email,
+        role: kind,
+        origin,
+      });
       await record(id, `Created the ${kind} and invited ${email}`);
       return { ...(await readWorkspace(ctx, id, trx)), invitation };
     }),
 
   getAdminWorkspace: (ctx, { params }) => readWorkspace(ctx, params.id),
-  updateAdminWorkspace: (ctx, { caller, params, body }) => updateWorkspace(ctx, caller, params.id, body),
+  updateAdminWorkspace: (ctx, { caller, params, body }) =>
+    updateWorkspace(ctx, caller, params.id, body),
 
   async listAdminTeam(ctx, { params, query }) {
     await readWorkspace(ctx, params.id);
@@ -39,12 +53,18 @@ export const adminAccessHandlers: Handlers<typeof adminAccessEndpoints> = {
 
   inviteAdminMember: (ctx, { caller, params, body, http: { origin } }) =>
     acting(ctx, caller, async (trx, record) => {
-      const invitation = await invite(ctx, trx, { ...body, inviter: caller, workspaceId: params.id, origin });
+      const invitation = await invite(ctx, trx, {
+        ...body,
+        inviter: caller,
+        workspaceId: params.id,
+        origin,
+      });
       await record(params.id, `Invited ${body.email} as ${body.role}`);
       return invitation;
     }),
 
-  changeAdminMembership: (ctx, { caller, params, body }) => changeAnyMembership(ctx, caller, params.id, body.role),
+  changeAdminMembership: (ctx, { caller, params, body }) =>
+    changeAnyMembership(ctx, caller, params.id, body.role),
 
   async removeAdminMembership(ctx, { caller, params }) {
     await changeAnyMembership(ctx, caller, params.id, null);
@@ -68,8 +88,13 @@ export const adminAccessHandlers: Handlers<typeof adminAccessEndpoints> = {
     ),
 
   resetPassword: (ctx, { caller, params, http }) =>
-    resetCredential(ctx, caller, { userId: params.id, credential: 'password' }, async (trx, user) => {
-      const { path, expiresAtMs } = await createLink(trx, user.email, 'reset', ctx.clock.nowMs());
-      return { link: `${http.origin}${path}`, expiresAt: expiresAtMs };
-    }),
+    resetCredential(
+      ctx,
+      caller,
+      { userId: params.id, credential: 'password' },
+      async (trx, user) => {
+        const { path, expiresAtMs } = await createLink(trx, user.email, 'reset', ctx.clock.nowMs());
+        return { link: `${http.origin}${path}`, expiresAt: expiresAtMs };
+      },
+    ),
 };

@@ -6,7 +6,12 @@ import { notFound } from '../../refusal';
 import { changeMembership } from '../team/change';
 import { acting } from './acting';
 
-export function changeAnyMembership(ctx: Context, actor: Member, membershipId: string, role: Role | null): Promise<TeamMember> {
+export function changeAnyMembership(
+  ctx: Context,
+  actor: Member,
+  membershipId: string,
+  role: Role | null,
+): Promise<TeamMember> {
   return acting(ctx, actor, async (trx, record) => {
     const { workspaceId, ...before } = await trx
       .selectFrom('memberships')
@@ -17,7 +22,10 @@ export function changeAnyMembership(ctx: Context, actor: Member, membershipId: s
     const member = await changeMembership(trx, { actor, workspaceId, membershipId, role, nowMs });
     const who = before.status === 'invited' ? `the invitation of ${member.email}` : member.email;
     if (role !== before.role) {
-      await record(workspaceId, role ? `Changed ${who} from ${before.role} to ${role}` : `Removed ${who}`);
+      await record(
+        workspaceId,
+        role ? `Changed ${who} from ${before.role} to ${role}` : `Removed ${who}`,
+      );
     }
     return member;
   });

@@ -25,7 +25,10 @@ export function findPeople(db: Db, query: PageQuery & { search?: string }): Prom
       ).as('workspaces'),
     )
     .where((is) => is.or([is('name', 'ilike', pattern), is('email', 'ilike', pattern)]));
-  return readPage(people, 'users.createdAtMs', query, (row) => ({ ...presentUser(row), workspaces: row.workspaces }));
+  return readPage(people, 'users.createdAtMs', query, (row) => ({
+    ...presentUser(row),
+    workspaces: row.workspaces,
+  }));
 }
 
 /** Resets one of another person's credentials, and records it on each of their workspaces. */
@@ -36,7 +39,10 @@ export function resetCredential<Result>(
   reset: (trx: Db, user: UserRow) => Promise<Result>,
 ): Promise<Result> {
   if (userId === admin.userId) {
-    throw refused('own_account', `Change your own ${credential} in Settings, or ask another admin.`);
+    throw refused(
+      'own_account',
+      `Change your own ${credential} in Settings, or ask another admin.`,
+    );
   }
   return acting(ctx, admin, async (trx, record) => {
     const user = await lockUser(trx, 'id', userId);

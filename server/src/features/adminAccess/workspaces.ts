@@ -2,7 +2,7 @@ import { SERVICES_OF_KIND, type Service } from '@ppc/core/access/workspaces';
 import type { Workspace } from '@ppc/core/contract/identity';
 import type { Context } from '../../context';
 import type { Member } from '../../handler';
-import { lockWallet } from '../../ledger/wallets';
+import { lockBooks } from '../../ledger/wallets';
 import { invalid } from '../../refusal';
 import type { WorkspaceRow } from '../workspace/create';
 import { lockWorkspace } from '../workspace/lock';
@@ -28,29 +28,38 @@ function chooseServices({ kind }: WorkspaceRow, wanted: Service[]): Service[] {
   return offered.filter((service) => wanted.includes(service));
 }
 
-export async function updateWorkspace(
+export function updateWorkspace(
   ctx: Context,
   admin: Member,
   id: string,
   changes: WorkspaceChanges,
 ): Promise<Workspace> {
-  await readWorkspace(ctx, id);
   return acting(ctx, admin, async (trx, record) => {
-    await lockWallet(trx, id);
+    await lockBooks(trx);
     const before = await lockWorkspace(trx, id);
     const status = changes.status ?? before.status;
     if (status !== before.status) {
       demandSuspendable(before);
-      await record(id, status === 'suspended' ? 'Suspended the workspace' : 'Reinstated the workspace');
+      await record(
+        id,
+        status === 'suspended' ? 'Suspended the workspace' : 'Reinstated the workspace',
+      );
     }
-    const enabledServices = chooseServices(before, changes.enabledServices ?? before.enabledServices);
+    const enabledServices = chooseServices(
+      before,
+      changes.enabledServices ?? before.enabledServices,
+    );
     for (const service of SERVICES_OF_KIND[before.kind]) {
       const isOn = enabledServices.includes(service);
       if (isOn !== before.enabledServices.includes(service)) {
         await record(id, `Turned ${isOn ? 'on' : 'off'} the ${service} service`);
       }
     }
-    await trx.updateTable('workspaces').set({ status, enabledServices }).where('id', '=', id).execute();
+    await trx
+      .updateTable('workspaces')
+      .set({ status, enabledServices })
+      .where('id', '=', id)
+      .execute();
     return readWorkspace(ctx, id, trx);
   });
 }

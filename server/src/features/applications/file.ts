@@ -3,10 +3,17 @@ import type { Db } from '../../db/tables';
 import { currentTermsVersion } from '../adminBilling/texts';
 import type { ApplicationRow } from './present';
 
-type Answers = Pick<ApplicationRow, 'workspaceId' | 'legalName' | 'website' | 'expectedDailyCalls' | 'verticals'>;
+type Answers = Pick<
+  ApplicationRow,
+  'workspaceId' | 'legalName' | 'website' | 'expectedDailyCalls' | 'verticals'
+>;
 
 /** Puts a workspace's application in the admins' queue, in place of its earlier one. */
-export async function fileApplication(trx: Db, answers: Answers, nowMs: number): Promise<ApplicationRow> {
+export async function fileApplication(
+  trx: Db,
+  answers: Answers,
+  nowMs: number,
+): Promise<ApplicationRow> {
   const { workspaceId, legalName, website, expectedDailyCalls, verticals } = answers;
   const submission = {
     legalName,

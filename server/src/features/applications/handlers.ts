@@ -1,6 +1,6 @@
 import type { applicationsEndpoints } from '@ppc/core/contract/applications';
 import type { Handlers } from '../../handler';
-import { lockWallet } from '../../ledger/wallets';
+import { lockBooks } from '../../ledger/wallets';
 import { notFound, refused } from '../../refusal';
 import { recordReferral } from '../affiliates/referrals';
 import { addMember, createWorkspace } from '../workspace/create';
@@ -27,22 +27,28 @@ export const applicationsHandlers: Handlers<typeof applicationsEndpoints> = {
     }),
 
   async listApplications({ db }, { caller }) {
-    const rows = await db.selectFrom('applications').selectAll().where('workspaceId', '=', caller.workspace.id).execute();
+    const rows = await db
+      .selectFrom('applications')
+      .selectAll()
+      .where('workspaceId', '=', caller.workspace.id)
+      .execute();
     return { items: rows.map(presentApplication), nextCursor: null };
   },
 
   resubmitApplication: ({ db, clock }, { caller: { workspace }, params, body }) =>
     db.transaction().execute(async (trx) => {
-      await lockWallet(trx, workspace.id);
+      await lockBooks(trx);
       const earlier = await trx
         .selectFrom('applications')
         .selectAll()
         .where('id', '=', params.id)
         .where('workspaceId', '=', workspace.id)
-        .forUpdate()
         .executeTakeFirstOrThrow(notFound);
       if (earlier.decision !== 'info_requested') {
-        throw refused('not_editable', 'An application can be changed only when an admin asks for more.');
+        throw refused(
+          'not_editable',
+          'An application can be changed only when an admin asks for more.',
+        );
       }
       const { country, timeZone, legalName } = body;
       if (country) demandCountry(country);

@@ -15,16 +15,21 @@ const WRONG_CODE = 'That code is wrong or was used already. Enter the next one.'
 
 /** A random authenticator secret, in the sealed form that is stored. */
 export function newMfaSecret(secret: string): string {
-  return seal(secret, new Secret().base32);
+  return seal(new Secret().base32, secret);
 }
 
 /** The time step of a right code that is later than `afterStep`, else null. */
-function stepOf(ctx: Context, code: string, sealed: string | null, afterStep: number | null): number | null {
+function stepOf(
+  ctx: Context,
+  code: string,
+  sealed: string | null,
+  afterStep: number | null,
+): number | null {
   if (!sealed) return null;
   const timestamp = ctx.clock.nowMs();
   const step = TOTP.counter({ timestamp });
   if (code === ctx.standIn?.mfaCode) return afterStep ?? 0;
-  const totp = new TOTP({ secret: unseal(ctx.secret, sealed) });
+  const totp = new TOTP({ secret: unseal(sealed, ctx.secret) });
   const drift = totp.validate({ token: code, timestamp, afterCounter: afterStep });
   return drift === null ? null : step + drift;
 }
@@ -48,7 +53,11 @@ async function checking<Result>(
   });
 }
 
-export function enroll(ctx: Context, caller: SignedIn, code?: string): Promise<ReplyOf<'enrollMfa'>> {
+export function enroll(
+  ctx: Context,
+  caller: SignedIn,
+  code?: string,
+): Promise<ReplyOf<'enrollMfa'>> {
   return checking(ctx, caller, code, async (trx, user) => {
     let { mfaLastStep } = user;
     if (user.mfaSecret) {
@@ -58,12 +67,19 @@ export function enroll(ctx: Context, caller: SignedIn, code?: string): Promise<R
     }
     const mfaPendingSecret = newMfaSecret(ctx.secret);
     await updateUser(trx, user.id, { mfaPendingSecret, mfaLastStep });
-    const secret = unseal(ctx.secret, mfaPendingSecret);
-    return { secret, otpauthUri: new TOTP({ issuer: ISSUER, label: user.email, secret }).toString() };
+    const secret = unseal(mfaPendingSecret, ctx.secret);
+    return {
+      secret,
+      otpauthUri: new TOTP({ issuer: ISSUER, label: user.email, secret }).toString(),
+    };
   });
 }
 
-export async function verify(ctx: Context, caller: SignedIn, code: string): Promise<ReplyOf<'verifyMfa'>> {
+export async function verify(
+  ctx: Context,
+  caller: SignedIn,
+  code: string,
+): Promise<ReplyOf<'verifyMfa'>> {
   const before = await readUser(ctx.db, caller.userId);
   if (!before.mfaSecret && !before.mfaPendingSecret) {
     throw refused('not_enrolled', 'Set up an authenticator first.');
@@ -81,7 +97,10 @@ export async function verify(ctx: Context, caller: SignedIn, code: string): Prom
     if (isNew) await sessions.set({ mfaVerifiedAtMs: null }).execute();
     const token = newToken();
     const mfaVerifiedAtMs = ctx.clock.nowMs();
-    await sessions.set({ tokenHash: hashToken(token), mfaVerifiedAtMs }).where('id', '=', caller.sessionId).execute();
+    await sessions
+      .set({ tokenHash: hashToken(token), mfaVerifiedAtMs })
+      .where('id', '=', caller.sessionId)
+      .execute();
     return { token, mfaVerifiedAt: mfaVerifiedAtMs };
   });
 }

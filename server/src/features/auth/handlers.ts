@@ -27,7 +27,10 @@ export const authHandlers: Handlers<typeof authEndpoints> = {
   async getMe(ctx, { caller }) {
     const user = await readUser(ctx.db, caller.userId);
     const session = await readSession(ctx.db, caller.sessionId);
-    const own = await withWorkspaces(ctx, await selectOwnMemberships(ctx, caller).orderBy('id').execute());
+    const own = await withWorkspaces(
+      ctx,
+      await selectOwnMemberships(ctx, caller).orderBy('id').execute(),
+    );
     return {
       user: presentUser(user),
       mfaVerifiedAt: session.mfaVerifiedAtMs,
@@ -44,7 +47,12 @@ export const authHandlers: Handlers<typeof authEndpoints> = {
 
   async listMemberships(ctx, { caller, query }) {
     const own = selectOwnMemberships(ctx, caller);
-    const { items, nextCursor } = await readPage(own, 'memberships.createdAtMs', query, (row) => row);
+    const { items, nextCursor } = await readPage(
+      own,
+      'memberships.createdAtMs',
+      query,
+      (row) => row,
+    );
     return { items: await withWorkspaces(ctx, items), nextCursor };
   },
 };

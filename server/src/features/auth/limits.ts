@@ -48,13 +48,19 @@ export async function countAttempt({ db, clock }: Context, limit: Limit): Promis
     .returningAll()
     .executeTakeFirstOrThrow();
   if (count > limit.max) {
-    throw tooMany(`Too many attempts. Try again in ${Math.ceil((expiresAtMs - nowMs) / MINUTE_MS)} min.`);
+    throw tooMany(
+      `Too many attempts. Try again in ${Math.ceil((expiresAtMs - nowMs) / MINUTE_MS)} min.`,
+    );
   }
 }
 
 /** Takes back one attempt that succeeded, leaving the failures counted. */
 export async function refundAttempt({ db }: Pick<Context, 'db'>, { key }: Limit): Promise<void> {
-  await db.updateTable('attempts').set({ count: sql`greatest(count - 1, 0)` }).where('key', '=', key).execute();
+  await db
+    .updateTable('attempts')
+    .set({ count: sql`greatest(count - 1, 0)` })
+    .where('key', '=', key)
+    .execute();
 }
 
 export async function clearAttempts({ db }: Pick<Context, 'db'>, { key }: Limit): Promise<void> {

@@ -18,16 +18,28 @@ export interface SignInLink {
 }
 
 /** Only a mailed link proves the address: an admin's is seen by the admin. */
-export async function createLink(trx: Db, email: string, kind: 'mailed' | 'reset', nowMs: number): Promise<SignInLink> {
+export async function createLink(
+  trx: Db,
+  email: string,
+  kind: 'mailed' | 'reset',
+  nowMs: number,
+): Promise<SignInLink> {
   const code = newToken();
   const isMailed = kind === 'mailed';
   const expiresAtMs = nowMs + (isMailed ? MAILED_LIFETIME_MIN : RESET_LIFETIME_MIN) * 60_000;
-  await trx.insertInto('signInLinks').values({ codeHash: hashToken(code), email, isMailed, expiresAtMs }).execute();
+  await trx
+    .insertInto('signInLinks')
+    .values({ codeHash: hashToken(code), email, isMailed, expiresAtMs })
+    .execute();
   return { path: `/console/magic-link?code=${code}`, expiresAtMs };
 }
 
 /** Never looks the address up, so that neither its reply nor its time can tell of a login. */
-export async function mailLink(ctx: Context, email: string, from: { ip: string; origin: string }): Promise<void> {
+export async function mailLink(
+  ctx: Context,
+  email: string,
+  from: { ip: string; origin: string },
+): Promise<void> {
   if (!ctx.mailer) {
     throw refused('no_mail', 'This server sends no mail. Ask an admin for a password reset link.');
   }
@@ -58,11 +70,18 @@ export function redeemLink(ctx: Context, code: string, currentToken = ''): Promi
       .where('expiresAtMs', '>', nowMs)
       .returningAll()
       .executeTakeFirst();
-    if (!link) throw invalid({ code: 'This link has expired or was used already. Ask for a new one.' });
+    if (!link)
+      throw invalid({ code: 'This link has expired or was used already. Ask for a new one.' });
 
     const { email, isMailed } = link;
     const name = email.slice(0, email.indexOf('@'));
-    await insertUser(trx, { email, name, passwordHash: null, emailProven: true, createdAtMs: nowMs });
+    await insertUser(trx, {
+      email,
+      name,
+      passwordHash: null,
+      emailProven: true,
+      createdAtMs: nowMs,
+    });
     let user = await lockUser(trx, 'email', email);
     if (isMailed && !isProven(ctx, user)) user = await proveAddress(trx, user, currentToken, nowMs);
     return startSession(trx, user, nowMs, nowMs);
@@ -70,7 +89,12 @@ export function redeemLink(ctx: Context, code: string, currentToken = ''): Promi
 }
 
 /** Anyone can register any address, so what was set up before its proof may be a stranger's. */
-async function proveAddress(trx: Db, user: UserRow, currentToken: string, nowMs: number): Promise<UserRow> {
+async function proveAddress(
+  trx: Db,
+  user: UserRow,
+  currentToken: string,
+  nowMs: number,
+): Promise<UserRow> {
   const ownSession = await trx
     .selectFrom('sessions')
     .select('id')
@@ -81,6 +105,10 @@ async function proveAddress(trx: Db, user: UserRow, currentToken: string, nowMs:
   if (ownSession) return updateUser(trx, user.id, { emailProven: true });
 
   await dropAuthenticator(trx, user.id);
-  await trx.deleteFrom('signInLinks').where('email', '=', user.email).where('isMailed', '=', false).execute();
+  await trx
+    .deleteFrom('signInLinks')
+    .where('email', '=', user.email)
+    .where('isMailed', '=', false)
+    .execute();
   return updateUser(trx, user.id, { emailProven: true, passwordHash: null });
 }

@@ -11,8 +11,13 @@ const FIRST_RETRY_MS = 2000;
 const LONGEST_RETRY_MS = 5 * 60_000;
 
 /** Queues a mail in the transaction that makes its link, and retries it while the link lives. */
-export async function queueMail(ctx: Context, trx: Db, mail: Mail, expiresAtMs: number): Promise<void> {
-  const sealedMail = seal(ctx.secret, JSON.stringify(mail));
+export async function queueMail(
+  ctx: Context,
+  trx: Db,
+  mail: Mail,
+  expiresAtMs: number,
+): Promise<void> {
+  const sealedMail = seal(JSON.stringify(mail), ctx.secret);
   await trx
     .insertInto('outbox')
     .values({ id: newId(), sealedMail, dueAtMs: ctx.clock.nowMs(), expiresAtMs })
@@ -42,11 +47,15 @@ export async function deliverMail({ db, clock, mailer, secret, log }: Context): 
 
     const { id, sealedMail, failures } = claimed;
     try {
-      await mailer.send(JSON.parse(unseal(secret, sealedMail)) as Mail);
+      await mailer.send(JSON.parse(unseal(sealedMail, secret)) as Mail);
     } catch (error) {
       log.warn({ reason: (error as Error).message }, 'A mail was not sent, and will be retried');
       const dueAtMs = nowMs + Math.min(FIRST_RETRY_MS * 2 ** failures, LONGEST_RETRY_MS);
-      await db.updateTable('outbox').set({ dueAtMs, failures: failures + 1 }).where('id', '=', id).execute();
+      await db
+        .updateTable('outbox')
+        .set({ dueAtMs, failures: failures + 1 })
+        .where('id', '=', id)
+        .execute();
       return;
     }
     await db.deleteFrom('outbox').where('id', '=', id).execute();

@@ -15,10 +15,18 @@ export function selectOwnMemberships(
     .selectFrom('memberships')
     .selectAll()
     .where(isCurrent(clock.nowMs()))
-    .where((is) => is.or([is.and({ userId, status: 'active' }), is.and({ inviteEmail: email, status: 'invited' })]));
+    .where((is) =>
+      is.or([
+        is.and({ userId, status: 'active' }),
+        is.and({ inviteEmail: email, status: 'invited' }),
+      ]),
+    );
 }
 
-export async function withWorkspaces(ctx: Context, rows: MembershipRow[]): Promise<OwnMembership[]> {
+export async function withWorkspaces(
+  ctx: Context,
+  rows: MembershipRow[],
+): Promise<OwnMembership[]> {
   if (rows.length === 0) return [];
   const ids = rows.map((row) => row.workspaceId);
   const found = await selectWorkspaces(ctx.db).where('workspaces.id', 'in', ids).execute();

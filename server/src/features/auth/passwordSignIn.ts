@@ -3,7 +3,13 @@ import type { SignedIn } from '../../handler';
 import { invalid, type Refusal } from '../../refusal';
 import { clearAttempts, countAttempt, LIMITS, refundAttempt } from './limits';
 import { hashPassword, isPassword } from './passwords';
-import { endSessions, readSession, startSession, type SessionRow, type SignInReply } from './sessions';
+import {
+  endSessions,
+  readSession,
+  startSession,
+  type SessionRow,
+  type SignInReply,
+} from './sessions';
 import { insertUser, lockUser, readUser, updateUser, type UserRow } from './users';
 
 /** How long after following a link a password can be set without the old one. */
@@ -25,13 +31,23 @@ export async function signUp(
   const passwordHash = await hashPassword(password);
   const createdAtMs = ctx.clock.nowMs();
   return ctx.db.transaction().execute(async (trx) => {
-    const user = await insertUser(trx, { email, name, passwordHash, emailProven: false, createdAtMs });
+    const user = await insertUser(trx, {
+      email,
+      name,
+      passwordHash,
+      emailProven: false,
+      createdAtMs,
+    });
     if (!user) throw invalid({ email: 'This address has a login already. Sign in instead.' });
     return startSession(trx, user, createdAtMs);
   });
 }
 
-export async function logIn(ctx: Context, { email, password }: Credentials, ip: string): Promise<SignInReply> {
+export async function logIn(
+  ctx: Context,
+  { email, password }: Credentials,
+  ip: string,
+): Promise<SignInReply> {
   const ofSource = LIMITS.failuresOfSource(ip);
   const ofAddress = LIMITS.failuresOfAddress(email);
   const isLimited = !ctx.standIn?.logins.some((login) => login.email === email);
@@ -39,7 +55,11 @@ export async function logIn(ctx: Context, { email, password }: Credentials, ip: 
     await countAttempt(ctx, ofSource);
     await countAttempt(ctx, ofAddress);
   }
-  const known = await ctx.db.selectFrom('users').select('passwordHash').where('email', '=', email).executeTakeFirst();
+  const known = await ctx.db
+    .selectFrom('users')
+    .select('passwordHash')
+    .where('email', '=', email)
+    .executeTakeFirst();
   if (!(await isPassword(password, known?.passwordHash))) throw wrongPassword();
 
   return ctx.db.transaction().execute(async (trx) => {
@@ -77,7 +97,11 @@ export async function changePassword(
     await updateUser(trx, userId, { passwordHash });
     // This sign-in may have been ended while the password was hashed.
     await readSession(trx, sessionId);
-    await trx.updateTable('sessions').set({ linkRedeemedAtMs: null }).where('id', '=', sessionId).execute();
+    await trx
+      .updateTable('sessions')
+      .set({ linkRedeemedAtMs: null })
+      .where('id', '=', sessionId)
+      .execute();
     await endSessions(trx, userId, sessionId);
     await trx.deleteFrom('signInLinks').where('email', '=', email).execute();
     await clearAttempts({ db: trx }, ofAddress);

@@ -5,7 +5,10 @@ import { dropAuthenticator } from './authenticator';
 import { createLink } from './links';
 
 /** For the operator: drops an admin's authenticator, and gives the path of a one-time sign-in link. */
-export function recoverAdmin({ db, clock }: Pick<Context, 'db' | 'clock'>, typedEmail: string): Promise<string> {
+export function recoverAdmin(
+  { db, clock }: Pick<Context, 'db' | 'clock'>,
+  typedEmail: string,
+): Promise<string> {
   const email = typedEmail.trim().toLowerCase();
   const atMs = clock.nowMs();
   return db.transaction().execute(async (trx) => {

@@ -33,7 +33,11 @@ export async function startSession(
 }
 
 export function readSession(db: Db, id: string): Promise<SessionRow> {
-  return db.selectFrom('sessions').selectAll().where('id', '=', id).executeTakeFirstOrThrow(unauthorized);
+  return db
+    .selectFrom('sessions')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(unauthorized);
 }
 
 export async function endSessions(db: Db, userId: string, exceptId?: string): Promise<void> {

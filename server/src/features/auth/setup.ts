@@ -1,7 +1,7 @@
 import { createHmac } from 'node:crypto';
-import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Db } from '../../db/tables';
+import { lockBooks } from '../../ledger/wallets';
 import { hashToken } from '../../platform/tokens';
 import { invalid } from '../../refusal';
 import { addMember, createWorkspace } from '../workspace/create';
@@ -19,14 +19,20 @@ interface FirstAdmin {
 }
 
 async function isSetUp(db: Db): Promise<boolean> {
-  const platform = await db.selectFrom('workspaces').select('id').where('kind', '=', 'platform').executeTakeFirst();
+  const platform = await db
+    .selectFrom('workspaces')
+    .select('id')
+    .where('kind', '=', 'platform')
+    .executeTakeFirst();
   return platform !== undefined;
 }
 
 /** The setup code, until an admin exists. Derived from the secret, so every process has the same. */
 export async function prepareSetup({ db, settings, secret }: Context): Promise<string | null> {
   if (await isSetUp(db)) return null;
-  return settings.setupCode ?? createHmac('sha256', secret).update('setup').digest('hex').slice(0, 32);
+  return (
+    settings.setupCode ?? createHmac('sha256', secret).update('setup').digest('hex').slice(0, 32)
+  );
 }
 
 export async function setUp(ctx: Context, admin: FirstAdmin, ip: string): Promise<SignInReply> {
@@ -43,10 +49,16 @@ export async function setUp(ctx: Context, admin: FirstAdmin, ip: string): Promis
   const passwordHash = await hashPassword(admin.password);
   const createdAtMs = ctx.clock.nowMs();
   return ctx.db.transaction().execute(async (trx) => {
-    await sql`lock table workspaces in share row exclusive mode`.execute(trx);
+    await lockBooks(trx);
     if (await isSetUp(trx)) throw invalid(done);
     // The code vouches for the address; unproven, a mailed link would drop the authenticator.
-    const user = await insertUser(trx, { email, name, passwordHash, emailProven: true, createdAtMs });
+    const user = await insertUser(trx, {
+      email,
+      name,
+      passwordHash,
+      emailProven: true,
+      createdAtMs,
+    });
     if (!user) throw invalid({ email: 'This address has a login already. Use another.' });
     const platform = await createWorkspace(trx, {
       kind: 'platform',

@@ -33,7 +33,12 @@ export function lockUser(trx: Db, by: 'id' | 'email', value: string): Promise<Us
 }
 
 export async function updateUser(db: Db, id: string, changes: Partial<UserRow>): Promise<UserRow> {
-  return db.updateTable('users').set(changes).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
+  return db
+    .updateTable('users')
+    .set(changes)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
 }
 
 export function isProven({ standIn }: Context, user: UserRow): boolean {

@@ -6,11 +6,14 @@ import { addMessage, readThread, readTicket, readTickets, setStatus } from './ti
 type Support = Handlers<typeof supportEndpoints>;
 
 const list: Support['listTickets'] = ({ db }, { caller, query }) => readTickets(db, caller, query);
-const read: Support['getTicket'] = ({ db }, { caller, params }) => readTicket(db, caller, params.id);
+const read: Support['getTicket'] = ({ db }, { caller, params }) =>
+  readTicket(db, caller, params.id);
 const thread: Support['listTicketMessages'] = ({ db }, { caller, params, query }) =>
   readThread(db, caller, params.id, query);
 const write: Support['replyToTicket'] = ({ db, clock }, { caller, params, body }) =>
-  db.transaction().execute((trx) => addMessage(trx, caller, { ticketId: params.id, ...body }, clock.nowMs()));
+  db
+    .transaction()
+    .execute((trx) => addMessage(trx, caller, { ticketId: params.id, ...body }, clock.nowMs()));
 
 export const supportHandlers: Support = {
   listTickets: list,

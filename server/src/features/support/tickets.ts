@@ -9,7 +9,10 @@ import { notFound } from '../../refusal';
 const isStaff = (reader: Member): boolean => reader.role === 'admin';
 
 /** An admin sees every ticket, and anyone else those of their workspace. */
-function selectTickets(db: Db, reader: Member): SelectQueryBuilder<Tables, 'supportTickets' | 'workspaces', Ticket> {
+function selectTickets(
+  db: Db,
+  reader: Member,
+): SelectQueryBuilder<Tables, 'supportTickets' | 'workspaces', Ticket> {
   return db
     .selectFrom('supportTickets')
     .innerJoin('workspaces', 'workspaces.id', 'workspaceId')
@@ -25,7 +28,9 @@ function selectTickets(db: Db, reader: Member): SelectQueryBuilder<Tables, 'supp
     .$if(!isStaff(reader), (own) => own.where('workspaceId', '=', reader.workspace.id));
 }
 
-function selectMessages(db: Db): SelectQueryBuilder<Tables, 'ticketMessages' | 'users', TicketMessage> {
+function selectMessages(
+  db: Db,
+): SelectQueryBuilder<Tables, 'ticketMessages' | 'users', TicketMessage> {
   return db
     .selectFrom('ticketMessages')
     .innerJoin('users', 'users.id', 'authorId')
@@ -51,17 +56,33 @@ export function readTickets(
 }
 
 export function readTicket(db: Db, reader: Member, id: string): Promise<Ticket> {
-  return selectTickets(db, reader).where('supportTickets.id', '=', id).executeTakeFirstOrThrow(notFound);
+  return selectTickets(db, reader)
+    .where('supportTickets.id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
 }
 
-export async function readThread(db: Db, reader: Member, id: string, query: PageQuery): Promise<Page<TicketMessage>> {
+export async function readThread(
+  db: Db,
+  reader: Member,
+  id: string,
+  query: PageQuery,
+): Promise<Page<TicketMessage>> {
   await readTicket(db, reader, id);
   const thread = selectMessages(db).where('ticketId', '=', id);
   return readPage(thread, 'ticketMessages.createdAtMs', query, (message) => message);
 }
 
-export async function setStatus(db: Db, id: string, status: Ticket['status'], nowMs: number): Promise<void> {
-  await db.updateTable('supportTickets').set({ status, updatedAtMs: nowMs }).where('id', '=', id).execute();
+export async function setStatus(
+  db: Db,
+  id: string,
+  status: Ticket['status'],
+  nowMs: number,
+): Promise<void> {
+  await db
+    .updateTable('supportTickets')
+    .set({ status, updatedAtMs: nowMs })
+    .where('id', '=', id)
+    .execute();
 }
 
 /** A message hands the ticket to the other side. */

@@ -22,13 +22,19 @@ interface NewInvitation {
   origin: string;
 }
 
-export async function invite(ctx: Context, trx: Db, invitation: NewInvitation): Promise<Invitation> {
+export async function invite(
+  ctx: Context,
+  trx: Db,
+  invitation: NewInvitation,
+): Promise<Invitation> {
   const { inviter, workspaceId, email, role } = invitation;
   const nowMs = ctx.clock.nowMs();
   const workspace = await lockWorkspace(trx, workspaceId);
   await holdRole(trx, inviter);
   demandRoleOf(workspace.kind, role);
-  const members = await selectTeam(trx, workspaceId, nowMs).where('status', '=', 'active').execute();
+  const members = await selectTeam(trx, workspaceId, nowMs)
+    .where('status', '=', 'active')
+    .execute();
   if (members.some((member) => member.email === email)) {
     throw invalid({ email: 'This person is a member already.' });
   }

@@ -22,5 +22,8 @@ export async function addMember(
   trx: Db,
   member: { workspaceId: string; userId: string; role: Role; createdAtMs: number },
 ): Promise<void> {
-  await trx.insertInto('memberships').values({ id: newId(), status: 'active', ...member }).execute();
+  await trx
+    .insertInto('memberships')
+    .values({ id: newId(), status: 'active', ...member })
+    .execute();
 }

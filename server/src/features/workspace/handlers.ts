@@ -1,6 +1,5 @@
 import type { workspaceEndpoints } from '@ppc/core/contract/workspace';
 import { demand, type Handlers } from '../../handler';
-import { lockWallet } from '../../ledger/wallets';
 import { listPlaces } from './places';
 import { readWorkspace } from './present';
 
@@ -13,12 +12,9 @@ export const workspaceHandlers: Handlers<typeof workspaceEndpoints> = {
     const { id } = caller.workspace;
     if (body.receivingEnabled !== undefined) demand(caller, 'receiving.write');
     if (body.timeZone !== undefined) demand(caller, 'workspace.manage');
-    if (Object.keys(body).length === 0) return readWorkspace(ctx, id);
-
-    return ctx.db.transaction().execute(async (trx) => {
-      await lockWallet(trx, id);
-      await trx.updateTable('workspaces').set(body).where('id', '=', id).execute();
-      return readWorkspace(ctx, id, trx);
-    });
+    if (Object.keys(body).length > 0) {
+      await ctx.db.updateTable('workspaces').set(body).where('id', '=', id).execute();
+    }
+    return readWorkspace(ctx, id);
   },
 };

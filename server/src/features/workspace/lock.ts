@@ -2,7 +2,7 @@ import type { Db } from '../../db/tables';
 import { notFound } from '../../refusal';
 import type { WorkspaceRow } from './create';
 
-/** Changes to a workspace's team or status take turns under this lock. Take a wallet's first. */
+/** Changes to a team take turns under this lock. To update the row, lock the books first. */
 export function lockWorkspace(trx: Db, id: string): Promise<WorkspaceRow> {
   return trx
     .selectFrom('workspaces')
