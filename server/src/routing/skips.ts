@@ -6,8 +6,6 @@ import type { Entrant } from './auction';
 
 type CallsByReason = Map<SkipReason, number>;
 
-const newMap = <Key, Value>(): Map<Key, Value> => new Map();
-
 /** Counts the calls that each bid did not get. They are advice, so a crash may lose the last few. */
 export class SkipTally {
   private byDayAndBid = new Map<string, Map<string, CallsByReason>>();
@@ -15,7 +13,8 @@ export class SkipTally {
   count(entrants: Entrant[]): void {
     for (const { bid, day, outcome } of entrants) {
       if (outcome === 'won' || outcome === 'already_tried') continue;
-      const calls = getOrAdd(getOrAdd(this.byDayAndBid, day, newMap), bid.id, newMap);
+      const bids = getOrAdd(this.byDayAndBid, day, () => new Map<string, CallsByReason>());
+      const calls = getOrAdd(bids, bid.id, (): CallsByReason => new Map());
       calls.set(outcome, (calls.get(outcome) ?? 0) + 1);
     }
   }
