@@ -36,7 +36,10 @@ async function visit(page: Page, { url, token, workspaceId }: Visitor, path = '/
       localStorage.clear();
       if (session.token) localStorage.setItem(key, JSON.stringify(session));
     },
-    { key: SESSION_KEY, session: { token, workspaceId, signInId: randomUUID(), mfaVerifiedAtMs: Date.now() } },
+    {
+      key: SESSION_KEY,
+      session: { token, workspaceId, signInId: randomUUID(), mfaVerifiedAtMs: Date.now() },
+    },
   );
   await page.goto(`${url}/console${path}`);
   return page;

@@ -5,7 +5,7 @@ import { z } from 'zod';
 // An archive is a gzipped tar of a manifest, a file of JSON lines per table, and the recordings.
 // It holds rows and not database files, which open only in the version that wrote them.
 export const MANIFEST = 'manifest.json';
-export const TABLES = 'tables';
+const TABLES = 'tables';
 export const RECORDINGS = 'recordings';
 
 export const manifestSchema = z.object({

@@ -23,7 +23,7 @@ export async function dumpTable(
     from ${escapeIdentifier(table)} t`);
   const file = await open(path, 'wx');
   try {
-    for (let count = 0; ; ) {
+    for (let count = 0; ;) {
       const { rows } = await client.query<{ line: string }>(`fetch ${ROWS_PER_PAGE} from dump`);
       await file.appendFile(rows.map(({ line }) => `${line}\n`).join(''));
       count += rows.length;

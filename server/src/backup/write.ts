@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { mkdir, symlink, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, symlink, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import * as tar from 'tar';
 import { publish } from '../db/files';
@@ -11,12 +11,13 @@ import {
   MANIFEST,
   RECORDINGS,
   tableFile,
-  TABLES,
   withWorkFolder,
   type Manifest,
   type Progress,
 } from './archive';
 import { dumpTable, listTables } from './tables';
+
+const PACKING = { gzip: true, mode: 0o600, follow: true, noDirRecurse: true, strict: true };
 
 /** The database is read from one snapshot, so servers may go on writing to it. */
 export async function writeBackup(
@@ -43,10 +44,14 @@ export async function writeBackup(
     const recordings = join(settings.dataDir, RECORDINGS);
     await mkdir(recordings, { recursive: true, mode: 0o700 });
     await symlink(recordings, join(folder, RECORDINGS));
+    const finished = (await readdir(recordings, { recursive: true }))
+      .filter((name) => !name.endsWith('.part'))
+      .map((name) => join(RECORDINGS, name));
     progress('Packing the tables and the recordings...');
     const draft = join(folder, 'archive');
-    const options = { cwd: folder, follow: true, gzip: true, portable: true, strict: true };
-    await tar.create({ ...options, file: draft, mode: 0o600 }, [MANIFEST, TABLES, RECORDINGS]);
+    const tables = Object.keys(manifest.rowCounts).map((table) => tableFile('', table));
+    const names = [MANIFEST, ...tables, RECORDINGS, ...finished];
+    await tar.create({ ...PACKING, cwd: folder, file: draft }, names);
     publish(draft, path);
   });
 }

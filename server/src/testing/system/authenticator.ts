@@ -4,6 +4,7 @@ import { TOTP } from 'otpauth';
 const STEP_MS = 30_000;
 
 export interface Authenticator {
+  secret: string;
   /** A code that has not been given before, since each works once. */
   nextCode(clockOffsetMs?: number): Promise<string>;
 }
@@ -14,6 +15,7 @@ export function authenticatorOf(uriOrSecret: string): Authenticator {
   const totp = new TOTP({ secret });
   let lastStep = 0;
   return {
+    secret,
     async nextCode(clockOffsetMs = 0) {
       const nowMs = Date.now() + clockOffsetMs;
       lastStep = Math.max(lastStep + 1, Math.floor(nowMs / STEP_MS));

@@ -6,8 +6,8 @@ export type Env = Record<string, string>;
 
 export interface CommandOptions {
   env?: Env;
-  /** Node's own arguments, such as `--import`. */
-  nodeArgs?: string[];
+  /** JavaScript modules to run in the process first, to bend its clock or its disk. */
+  preload?: string[];
   /** The built command to run, where it is not this checkout's. */
   cli?: string;
 }
@@ -22,8 +22,11 @@ export interface RunningCommand {
 
 /** Starts the built command. It inherits no setting from the shell that runs the tests. */
 export function spawnCommand(args: string[], options: CommandOptions): RunningCommand {
-  const { env, nodeArgs = [], cli = packagePath('dist/cli.js') } = options;
-  const child = spawn(process.execPath, [...nodeArgs, cli, ...args], {
+  const { env, preload = [], cli = packagePath('dist/cli.js') } = options;
+  const imports = preload.map(
+    (code) => `--import=data:text/javascript,${encodeURIComponent(code)}`,
+  );
+  const child = spawn(process.execPath, [...imports, cli, ...args], {
     env: { PATH: process.env.PATH, ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   });

@@ -31,7 +31,8 @@ export class Marketplace {
 
   async setUp(): Promise<this> {
     const { admin, server } = this;
-    const code = /setup\?code=(\S+)/.exec(server.running.output())?.[1] ?? '';
+    const code =
+      /setup\?code=(\S+)/.exec(server.running.output())?.[1] ?? server.env.SETUP_CODE ?? '';
     const body = { code, email: admin.email, password: admin.password, name: 'Ada Park' };
     admin.token = (await admin.call('setUp', { body })).token;
     await admin.passMfa(server.clockOffsetMs);

@@ -12,7 +12,7 @@ export interface ServerOptions extends CommandOptions {
 const READY = /is running at (\S+)\n/;
 
 const shiftedClock = (offsetMs: number): string =>
-  `--import=data:text/javascript,const now = Date.now; Date.now = () => now() + ${offsetMs};`;
+  `const now = Date.now; Date.now = () => now() + ${offsetMs};`;
 
 /** The built server as a process of its own, with a temporary DATA_DIR and a free port. */
 export class Server {
@@ -39,8 +39,8 @@ export class Server {
   async start(overrides: ServerOptions = {}): Promise<this> {
     const options = { ...this.options, ...overrides };
     const { command = 'start', clockOffsetMs = 0, cli } = options;
-    const nodeArgs = [...(options.nodeArgs ?? []), shiftedClock(clockOffsetMs)];
-    const running = spawnCommand([command], { env: this.env, nodeArgs, cli });
+    const preload = [...(options.preload ?? []), shiftedClock(clockOffsetMs)];
+    const running = spawnCommand([command], { env: this.env, preload, cli });
     this.running = running;
     this.clockOffsetMs = clockOffsetMs;
     this.url = await new Promise((resolve, reject) => {
