@@ -6,7 +6,7 @@ const SIZE = 1024;
 
 // A handset under three rising bars: calls, and the bids for them.
 const MARK = `
-  <path d="M322 330 A372 372 0 0 0 694 702" fill="none" stroke="${colors.accent}" stroke-width="92" stroke-linecap="round"/>
+  <path d="M333 364 A372 372 0 0 0 660 691" fill="none" stroke="${colors.accent}" stroke-width="92" stroke-linecap="round"/>
   <rect x="288" y="262" width="150" height="190" rx="52" transform="rotate(-12 363 357)" fill="${colors.accent}"/>
   <rect x="572" y="586" width="190" height="150" rx="52" transform="rotate(12 667 661)" fill="${colors.accent}"/>
   <path d="M546 486V430 M630 486V364 M714 486V298" stroke="${colors.white}" stroke-width="52" stroke-linecap="round"/>`;

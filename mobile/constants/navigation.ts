@@ -1,8 +1,7 @@
-import { can, type Permission, type Standing } from '@ppc/core/access/permissions';
+import { can, type Permission } from '@ppc/core/access/permissions';
 import type { OwnMembership } from '@ppc/core/contract/identity';
+import type { ReplyOf } from '@ppc/core/contract/index';
 import type { IconName, Tone } from './theme';
-
-export type Queue = 'applications' | 'disputes' | 'flaggedCalls' | 'fundings' | 'tickets';
 
 type SolidIcon<Name = IconName> = Name extends `${infer Solid}-outline` ? Solid : never;
 
@@ -17,7 +16,7 @@ export interface Tab {
   section: string;
   permission: Permission;
   /** The admin queues whose waiting items its badge counts. */
-  queues?: Queue[];
+  queues?: (keyof ReplyOf<'getAdminQueues'>)[];
 }
 
 // prettier-ignore
@@ -51,7 +50,7 @@ export const TABS: readonly Tab[] = [
 
 const BAR_SLOTS = 5;
 
-export function tabsFor(membership: Standing & Pick<OwnMembership, 'workspace'>): Tab[] {
+export function tabsFor(membership: OwnMembership): Tab[] {
   const { status, kind } = membership.workspace;
   const tools = TABS.filter((tab) => tab.name !== 'status' && can(membership, tab.permission));
   const showsStatus = status !== 'approved' || kind === 'publisher' || tools.length === 0;

@@ -8,6 +8,7 @@ import { MembershipContext } from '@/hooks/useMembership';
 import { QueryState } from '../common/QueryState';
 import { Spinner } from '../common/Spinner';
 import { Sidebar } from '../web/Sidebar';
+import { StandingReads } from './StandingReads';
 
 /** The one gate in front of every screen that needs a workspace. */
 export function MainLayout(): ReactNode {
@@ -24,6 +25,7 @@ export function MainLayout(): ReactNode {
   }
   return (
     <MembershipContext key={entry.membership.id} value={entry.membership}>
+      <StandingReads />
       <View style={styles.frame}>
         {wide && <Sidebar />}
         <View role="main" style={styles.main}>
