@@ -29,7 +29,7 @@ const wholeNumber = (min: number, max: number) => {
 };
 const longEnough = (length: number) =>
   z.string().min(length, `must have ${length} characters or more`);
-const urlOf = (protocol: RegExp, example: string) =>
+export const urlOf = (protocol: RegExp, example: string): z.ZodString =>
   z.string().refine((text) => protocol.test(text) && URL.canParse(text), {
     error: `must be a URL like ${example}`,
     abort: true,
@@ -44,6 +44,12 @@ const hasTwoDecimals = (currency: string): boolean =>
   new Intl.NumberFormat('en', { style: 'currency', currency }).resolvedOptions()
     .maximumFractionDigits === 2;
 
+/** The server and the phone switch both read these. */
+export const sharedVariables = {
+  DATA_DIR: z.string().default('data'),
+  ALLOW_PRIVATE_SIP_TARGETS: flag.default(false),
+};
+
 const variables = z
   .object({
     PORT: wholeNumber(0, 65_535).default(4000),
@@ -51,12 +57,11 @@ const variables = z
       .string()
       .refine((host) => isIP(host) || z.regexes.hostname.test(host), 'must be an address or a name')
       .default('127.0.0.1'),
-    DATA_DIR: z.string().default('data'),
+    ...sharedVariables,
     DATABASE_URL: urlOf(/^postgres(ql)?:\/\//, 'postgres://user:password@host/name').optional(),
     SECRET_KEY: longEnough(32).optional(),
     SETUP_CODE: longEnough(16).optional(),
     RATE_LIMIT_PER_MIN: wholeNumber(1, 1_000_000_000).default(1200),
-    ALLOW_PRIVATE_SIP_TARGETS: flag.default(false),
     PUBLIC_URL: urlOf(/^https?:\/\//i, 'https://calls.example.com')
       .transform((text) => new URL(text))
       .refine((url) => url.href === `${url.origin}/`, 'must have no path, query or login')
