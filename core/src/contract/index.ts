@@ -7,6 +7,7 @@ import { adminReportsEndpoints } from './adminReports';
 import { affiliatesEndpoints } from './affiliates';
 import { applicationsEndpoints } from './applications';
 import { authEndpoints } from './auth';
+import { bidsEndpoints } from './bids';
 import { callsEndpoints } from './calls';
 import { campaignsEndpoints } from './campaigns';
 import { destinationsEndpoints } from './destinations';
@@ -31,6 +32,7 @@ export const contract = {
   ...affiliatesEndpoints,
   ...applicationsEndpoints,
   ...authEndpoints,
+  ...bidsEndpoints,
   ...callsEndpoints,
   ...campaignsEndpoints,
   ...destinationsEndpoints,

@@ -7,6 +7,7 @@ import { adminReportsHandlers } from '../features/adminReports/handlers';
 import { affiliatesHandlers } from '../features/affiliates/handlers';
 import { applicationsHandlers } from '../features/applications/handlers';
 import { authHandlers } from '../features/auth/handlers';
+import { bidsHandlers } from '../features/bids/handlers';
 import { callsHandlers } from '../features/calls/handlers';
 import { campaignsHandlers } from '../features/campaigns/handlers';
 import { destinationsHandlers } from '../features/destinations/handlers';
@@ -31,6 +32,7 @@ export const handlers: Handlers<Contract> = {
   ...affiliatesHandlers,
   ...applicationsHandlers,
   ...authHandlers,
+  ...bidsHandlers,
   ...callsHandlers,
   ...campaignsHandlers,
   ...destinationsHandlers,

@@ -1,3 +1,4 @@
+import type { BidSettings } from '@ppc/core/contract/bids';
 import type { WeeklyHours } from '@ppc/core/rules/hours';
 import type { ColumnType, Generated } from 'kysely';
 
@@ -35,6 +36,7 @@ create table bids (
   buffer_sec_override integer check (buffer_sec_override > 0),
   daily_cap integer not null check (daily_cap between 1 and 10000),
   status text not null default 'active',
+  paused_at_ms bigint,
   geo text[] not null default '{}',
   destination_ids uuid[] not null default '{}',
   version integer not null default 1,
@@ -42,6 +44,16 @@ create table bids (
   unique (workspace_id, campaign_id)
 );
 create index on bids (campaign_id);
+
+create table bid_changes (
+  id uuid primary key,
+  bid_id uuid not null references bids,
+  user_id uuid not null references users,
+  before jsonb,
+  after jsonb not null,
+  created_at_ms bigint not null
+);
+create index on bid_changes (bid_id, created_at_ms, id);
 
 create table destinations (
   id uuid primary key,
@@ -106,9 +118,18 @@ export interface MarketTables {
     bufferSecOverride: number | null;
     dailyCap: number;
     status: Generated<'active' | 'paused'>;
+    pausedAtMs: number | null;
     geo: Generated<string[]>;
     destinationIds: Generated<string[]>;
     version: Generated<number>;
+    createdAtMs: number;
+  };
+  bidChanges: {
+    id: string;
+    bidId: string;
+    userId: string;
+    before: ColumnType<BidSettings | null>;
+    after: ColumnType<BidSettings>;
     createdAtMs: number;
   };
   destinations: {
