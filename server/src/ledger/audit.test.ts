@@ -12,7 +12,9 @@ beforeAll(async () => {
   const { id } = await books.call(await market.call(campaign, 120));
   await market.call(campaign, 30);
   await market.ring(campaign);
-  await market.db.transaction().execute((trx) => creditCall(trx, { callId: id, nowMs: market.clock.nowMs() }));
+  await market.db
+    .transaction()
+    .execute((trx) => creditCall(trx, { callId: id, nowMs: market.clock.nowMs() }));
 });
 
 const UNGUARDED = 'alter table wallet_entries disable trigger entries_are_final;';
@@ -50,5 +52,7 @@ test.each([
   'update wallets set balance_cents = -1, held_cents = -1',
   'update wallets set held_cents = balance_cents + 1',
 ])('the database itself refuses: %s', async (statement) => {
-  await expect(sql.raw(statement).execute(market.db)).rejects.toThrow(/never changed|check constraint/);
+  await expect(sql.raw(statement).execute(market.db)).rejects.toThrow(
+    /never changed|check constraint/,
+  );
 });

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { CHANGE_SLOTS } from '../db/schema/ledgerRoutines';
 import { DAY_MS, QUARTER_HOUR_MS } from '../platform/localTime';
 import { times } from '../testing/books';
-import { seededRandom } from '../testing/seededRandom';
+import { createDice } from '../demo/dice';
 import { sharedMarket } from '../testing/sharedMarket';
 import { readCallChanges, touchCall } from './callChanges';
 import { creditCall, postEntry } from './entries';
@@ -16,7 +16,12 @@ test('a refund may not take money that is held for a call', async () => {
   await market.ring(campaign);
   const refund = (amountCents) =>
     inTransaction((trx) =>
-      postEntry(trx, { workspaceId: buyer.workspaceId, type: 'refund', amountCents, nowMs: market.clock.nowMs() }),
+      postEntry(trx, {
+        workspaceId: buyer.workspaceId,
+        type: 'refund',
+        amountCents,
+        nowMs: market.clock.nowMs(),
+      }),
     );
 
   await expect(refund(6501)).rejects.toMatchObject({ status: 422, code: 'insufficient_funds' });
@@ -47,7 +52,9 @@ test('a credit returns the charge once and takes back the payout, but not the ca
       .select(['revenueCents', 'creditCents', 'payoutCents'])
       .where('campaignId', '=', campaign.id)
       .execute();
-  expect(await posted(chargedAtMs)).toEqual([{ revenueCents: 3500, creditCents: 0, payoutCents: 1500 }]);
+  expect(await posted(chargedAtMs)).toEqual([
+    { revenueCents: 3500, creditCents: 0, payoutCents: 1500 },
+  ]);
   expect(await posted(nowMs)).toEqual([{ revenueCents: 0, creditCents: 3500, payoutCents: -1500 }]);
   expect((await books.wallet(buyer)).balanceCents).toBe(100_000);
   expect((await books.standing(bid)).status).toBe('capped');
@@ -75,10 +82,11 @@ test('a poll learns every changed call, or that it is too far behind', async () 
 });
 
 test('the totals of any range count each of its calls once', async () => {
-  const random = seededRandom(7);
+  const random = createDice(7).roll;
   const { campaign } = await market.buyerWithBid();
   const firstMs = market.clock.nowMs();
-  const anyQuarter = () => firstMs + Math.floor((random() * 100 * DAY_MS) / QUARTER_HOUR_MS) * QUARTER_HOUR_MS;
+  const anyQuarter = () =>
+    firstMs + Math.floor((random() * 100 * DAY_MS) / QUARTER_HOUR_MS) * QUARTER_HOUR_MS;
   const startsMs = times(60, anyQuarter).sort((a, b) => a - b);
   for (const atMs of startsMs) {
     market.clock.advance(atMs - market.clock.nowMs());
@@ -89,7 +97,9 @@ test('the totals of any range count each of its calls once', async () => {
     const [fromMs, toMs] = [anyQuarter(), startsMs[index]].sort((a, b) => a - b);
     return { fromMs, toMs };
   });
-  const expected = ranges.map(({ fromMs, toMs }) => startsMs.filter((ms) => ms >= fromMs && ms < toMs).length);
+  const expected = ranges.map(
+    ({ fromMs, toMs }) => startsMs.filter((ms) => ms >= fromMs && ms < toMs).length,
+  );
   const sum = (rows) => rows.reduce((calls, row) => calls + row.calls, 0);
   const ofCampaign = (query) => query.selectAll().where('campaignId', '=', campaign.id).execute();
   const together = await ofCampaign(totalsByRange(market.db, ranges));

@@ -1,11 +1,12 @@
 import { expect, test } from 'vitest';
 import { times } from '../testing/books';
-import { seededRandom } from '../testing/seededRandom';
+import { createDice } from '../demo/dice';
 import { sharedMarket } from '../testing/sharedMarket';
 import { createEngine } from './engine';
 
 const { market, books } = sharedMarket();
-const anotherEngine = (options = {}) => createEngine({ ...market.ctx, onCallsChanged() {}, ...options });
+const anotherEngine = (options = {}) =>
+  createEngine({ ...market.ctx, onCallsChanged() {}, ...options });
 
 test('two engines on one database keep to one cap, and each settles calls of the other', async () => {
   const { buyer, campaign } = await market.buyerWithBid({ dailyCap: 7 });
@@ -25,7 +26,10 @@ test('two engines on one database keep to one cap, and each settles calls of the
   const ends = dialled.map((callId) => ({ type: 'ended', callId, talkMs: 90_000 }) as const);
   const results = await Promise.all(engines.map((engine) => engine.report(ends)));
   expect(results.flat().filter(({ status }) => status === 'applied')).toHaveLength(7);
-  expect(await books.wallet(buyer)).toMatchObject({ balanceCents: 100_000 - 7 * 3500, heldCents: 0 });
+  expect(await books.wallet(buyer)).toMatchObject({
+    balanceCents: 100_000 - 7 * 3500,
+    heldCents: 0,
+  });
 });
 
 test('a tie is drawn by buyer, so that more destinations win no more calls', async () => {
@@ -36,7 +40,7 @@ test('a tie is drawn by buyer, so that more destinations win no more calls', asy
   const ids = { campaignId: campaign.id, destinationId: lone.destination.id };
   await market.insert('routingRules', { ...ids, priority: 50, weight: 30 });
 
-  const engine = anotherEngine({ random: seededRandom(1) });
+  const engine = anotherEngine({ random: createDice(1).roll });
   const answers = await Promise.all(
     times(400, (index) => {
       const callId = `tie ${index}`;
@@ -58,7 +62,12 @@ test('a request that the database refuses fails alone, and holds nothing', async
       market.ctx.engine.route({ callId, campaignId: campaign.id }),
     ),
   );
-  expect(answers.map(({ status }) => status)).toEqual(['fulfilled', 'fulfilled', 'rejected', 'fulfilled']);
+  expect(answers.map(({ status }) => status)).toEqual([
+    'fulfilled',
+    'fulfilled',
+    'rejected',
+    'fulfilled',
+  ]);
   expect((await books.wallet(buyer)).heldCents).toBe(3 * 3500);
 });
 

@@ -6,7 +6,12 @@ export const times = (count, make) => Array.from({ length: count }, (_, index) =
 /** Reads what routing has written, without going through any screen's endpoint. */
 export function booksOf({ db, clock }) {
   const attempts = ({ callId }) =>
-    db.selectFrom('calls').selectAll().where('switchCallId', '=', callId).orderBy('ordinal').execute();
+    db
+      .selectFrom('calls')
+      .selectAll()
+      .where('switchCallId', '=', callId)
+      .orderBy('ordinal')
+      .execute();
   return {
     attempts,
     call: async (routed) => (await attempts(routed)).at(-1),
@@ -20,7 +25,7 @@ export function booksOf({ db, clock }) {
         .execute(),
     standing: async ({ id, workspaceId }) =>
       (await readStandings(db, { workspaceId }, clock.nowMs())).get(id),
-    edit: (table, { id }, columns) => db.updateTable(table).set(columns).where('id', '=', id).execute(),
+    edit: (table, { id }, columns) =>
+      db.updateTable(table).set(columns).where('id', '=', id).execute(),
   };
 }
-

@@ -23,24 +23,35 @@ const BLOCK = {
   buffer_too_long: (it) => books.edit('bids', it.bid, { bufferSecOverride: 181 }),
   no_destination: (it) => books.edit('destinations', it.destination, { enabled: false }),
   closed: (it) =>
-    books.edit('destinations', it.destination, { hours: { tue: { start: '09:00', end: '15:00' } } }),
+    books.edit('destinations', it.destination, {
+      hours: { tue: { start: '09:00', end: '15:00' } },
+    }),
   lines_busy: (it) => books.edit('destinations', it.destination, { concurrencyCap: 1 }),
   cap_held: (it) => books.edit('bids', it.bid, { dailyCap: 1 }),
   insufficient_funds: (it) => books.edit('bids', it.bid, { amountCents: 96_501 }),
 };
 
-test.each(Object.keys(BLOCK))('%s stops the next call, and not the one in flight', async (blocker) => {
-  const bidder = await market.buyerWithBid();
-  const inFlight = await market.ring(bidder.campaign);
-  await BLOCK[blocker](bidder);
+test.each(Object.keys(BLOCK))(
+  '%s stops the next call, and not the one in flight',
+  async (blocker) => {
+    const bidder = await market.buyerWithBid();
+    const inFlight = await market.ring(bidder.campaign);
+    await BLOCK[blocker](bidder);
 
-  const next = await market.ring(bidder.campaign);
-  expect(next.reason).toBe('no_buyer');
-  expect((await books.call(next)).decision).toEqual([[bidder.bid.id, expect.any(Number), blocker]]);
-  expect(await books.standing(bidder.bid)).toMatchObject({ blocker, placeInLine: null, inFlight: 1 });
-  await market.end(inFlight, 90);
-  expect((await books.call(inFlight)).chargeCents).toBe(3500);
-});
+    const next = await market.ring(bidder.campaign);
+    expect(next.reason).toBe('no_buyer');
+    expect((await books.call(next)).decision).toEqual([
+      [bidder.bid.id, expect.any(Number), blocker],
+    ]);
+    expect(await books.standing(bidder.bid)).toMatchObject({
+      blocker,
+      placeInLine: null,
+      inFlight: 1,
+    });
+    await market.end(inFlight, 90);
+    expect((await books.call(inFlight)).chargeCents).toBe(3500);
+  },
+);
 
 test('raising the cap reopens a capped bid at once, and paused outranks capped', async () => {
   const { bid, campaign } = await market.buyerWithBid({ dailyCap: 1 });
@@ -109,7 +120,11 @@ test("a partner's price is its customer's minimum, and the margin is frozen on t
   await books.edit('partnerPrices', price, { priceCents: 3600 });
   await market.end(routed, 120);
 
-  expect(await books.call(routed)).toMatchObject({ partnerId, partnerMarginCents: 600, chargeCents: 3500 });
+  expect(await books.call(routed)).toMatchObject({
+    partnerId,
+    partnerMarginCents: 600,
+    chargeCents: 3500,
+  });
   expect(await books.standing(bid)).toMatchObject({ blocker: 'below_minimum', minimumCents: 3600 });
 });
 

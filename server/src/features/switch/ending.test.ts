@@ -48,7 +48,9 @@ test('a bad event never fails its batch', async () => {
   );
   expect(results[2].message).toContain('talkMs');
 
-  const tooMany = await market.phoneSwitch.post('/switch/events', { events: times(501, () => ({})) });
+  const tooMany = await market.phoneSwitch.post('/switch/events', {
+    events: times(501, () => ({})),
+  });
   expect([tooMany.status, tooMany.body.message]).toEqual([422, 'Send at most 500 events a batch.']);
 });
 
@@ -56,7 +58,11 @@ test('a lost call is flagged, and qualifies as usual', async () => {
   const { campaign } = await market.buyerWithBid();
   const routed = await market.ring(campaign);
   await market.end(routed, 95, { reason: 'lost' });
-  expect(await books.call(routed)).toMatchObject({ flagReason: 'lost', qualityFlag: true, chargeCents: 3500 });
+  expect(await books.call(routed)).toMatchObject({
+    flagReason: 'lost',
+    qualityFlag: true,
+    chargeCents: 3500,
+  });
 });
 
 test('a ring is given up after 2 minutes, and its real end is then settled once', async () => {
@@ -113,7 +119,13 @@ test('an admin closes a stuck call once, flagged and free', async () => {
   await market.answer(routed);
   const { id } = await books.call(routed);
 
-  expect([await market.ctx.engine.closeCall(id), await market.ctx.engine.closeCall(id)]).toEqual([true, false]);
-  expect(await books.call(routed)).toMatchObject({ state: 'completed', flagReason: 'closed_by_admin' });
+  expect([await market.ctx.engine.closeCall(id), await market.ctx.engine.closeCall(id)]).toEqual([
+    true,
+    false,
+  ]);
+  expect(await books.call(routed)).toMatchObject({
+    state: 'completed',
+    flagReason: 'closed_by_admin',
+  });
   expect(await books.wallet(buyer)).toMatchObject({ balanceCents: 100_000, heldCents: 0 });
 });

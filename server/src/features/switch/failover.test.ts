@@ -29,7 +29,10 @@ test('a call goes to the best destination not yet tried: five attempts, two per 
 test('the same call and attempt get the same answer and one hold, even after the end', async () => {
   const { buyer, campaign, destination } = await market.buyerWithBid();
   const first = await market.ring(campaign);
-  expect(await Promise.all([retry(campaign, first, 1), retry(campaign, first, 1)])).toEqual([first, first]);
+  expect(await Promise.all([retry(campaign, first, 1), retry(campaign, first, 1)])).toEqual([
+    first,
+    first,
+  ]);
   expect((await books.wallet(buyer)).heldCents).toBe(3500);
 
   await market.end(first, 120);
@@ -38,7 +41,10 @@ test('the same call and attempt get the same answer and one hold, even after the
   await market.call(campaign);
   expect(await retry(campaign, first, 1)).toEqual(first);
   expect((await retry(campaign, first, 2)).reason).toBe('call_ended');
-  expect(await books.wallet(buyer)).toMatchObject({ heldCents: 0, balanceCents: 100_000 - 3 * 3500 });
+  expect(await books.wallet(buyer)).toMatchObject({
+    heldCents: 0,
+    balanceCents: 100_000 - 3 * 3500,
+  });
 });
 
 test('a first attempt that arrives after a later one is not routed', async () => {
@@ -80,7 +86,10 @@ test('five missed calls in a row put a bid last in line for 15 minutes', async (
   const fifth = await market.ring(campaign);
   await retry(campaign, fifth, 2);
   await market.end(fifth, 0, { attempt: 2, reason: 'cancelled' });
-  expect((await books.attempts(fifth))[0]).toMatchObject({ qualityFlag: true, flagReason: 'missed_run' });
+  expect((await books.attempts(fifth))[0]).toMatchObject({
+    qualityFlag: true,
+    flagReason: 'missed_run',
+  });
   expect(await books.standing(top.bid)).toMatchObject({
     placeInLine: 2,
     missedRun: 0,

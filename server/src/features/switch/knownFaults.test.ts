@@ -44,7 +44,10 @@ test('the same end five times, some in parallel, is one charge', async () => {
 
   const results = await Promise.all(times(3, () => market.end(routed, 120)));
   results.push(await market.end(routed, 120), await market.end(routed, 120));
-  expect(results.map(({ status }) => status).sort()).toEqual(['applied', ...times(4, () => 'ignored')]);
+  expect(results.map(({ status }) => status).sort()).toEqual([
+    'applied',
+    ...times(4, () => 'ignored'),
+  ]);
   expect(await books.charges(buyer)).toHaveLength(1);
   expect((await books.wallet(buyer)).balanceCents).toBe(6500);
   expect((await books.standing(bid)).callsToday).toBe(1);
