@@ -1,9 +1,13 @@
 import type { z } from 'zod';
 import { adminAccessEndpoints } from './adminAccess';
+import { adminApplicationsEndpoints } from './adminApplications';
 import { adminBillingEndpoints } from './adminBilling';
 import { adminCallsEndpoints } from './adminCalls';
+import { adminCampaignsEndpoints } from './adminCampaigns';
+import { adminOffersEndpoints } from './adminOffers';
 import { adminOverviewEndpoints } from './adminOverview';
 import { adminReportsEndpoints } from './adminReports';
+import { adminRoutingEndpoints } from './adminRouting';
 import { affiliatesEndpoints } from './affiliates';
 import { applicationsEndpoints } from './applications';
 import { authEndpoints } from './auth';
@@ -25,10 +29,14 @@ import { workspaceEndpoints } from './workspace';
 /** Every endpoint once: the source of the server's routes, the OpenAPI document and the client. */
 export const contract = {
   ...adminAccessEndpoints,
+  ...adminApplicationsEndpoints,
   ...adminBillingEndpoints,
   ...adminCallsEndpoints,
+  ...adminCampaignsEndpoints,
+  ...adminOffersEndpoints,
   ...adminOverviewEndpoints,
   ...adminReportsEndpoints,
+  ...adminRoutingEndpoints,
   ...affiliatesEndpoints,
   ...applicationsEndpoints,
   ...authEndpoints,

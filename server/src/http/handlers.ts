@@ -1,9 +1,13 @@
 import type { Contract } from '@ppc/core/contract/index';
 import { adminAccessHandlers } from '../features/adminAccess/handlers';
+import { adminApplicationsHandlers } from '../features/adminApplications/handlers';
 import { adminBillingHandlers } from '../features/adminBilling/handlers';
 import { adminCallsHandlers } from '../features/adminCalls/handlers';
+import { adminCampaignsHandlers } from '../features/adminCampaigns/handlers';
+import { adminOffersHandlers } from '../features/adminOffers/handlers';
 import { adminOverviewHandlers } from '../features/adminOverview/handlers';
 import { adminReportsHandlers } from '../features/adminReports/handlers';
+import { adminRoutingHandlers } from '../features/adminRouting/handlers';
 import { affiliatesHandlers } from '../features/affiliates/handlers';
 import { applicationsHandlers } from '../features/applications/handlers';
 import { authHandlers } from '../features/auth/handlers';
@@ -25,10 +29,14 @@ import type { Handlers } from '../handler';
 
 export const handlers: Handlers<Contract> = {
   ...adminAccessHandlers,
+  ...adminApplicationsHandlers,
   ...adminBillingHandlers,
   ...adminCallsHandlers,
+  ...adminCampaignsHandlers,
+  ...adminOffersHandlers,
   ...adminOverviewHandlers,
   ...adminReportsHandlers,
+  ...adminRoutingHandlers,
   ...affiliatesHandlers,
   ...applicationsHandlers,
   ...authHandlers,

@@ -18,7 +18,8 @@ async function apply(fields = {}) {
       ...fields,
     }),
   );
-  const decide = (body) => market.admin.post(`/admin/applications/${application.id}/decision`, body);
+  const decide = (body) =>
+    market.admin.post(`/admin/applications/${application.id}/decision`, body);
   const status = async () => (await ok(owner.get('/workspace'))).status;
   return { owner, application, decide, status };
 }
@@ -29,7 +30,8 @@ const activitiesOf = ({ workspaceId }) =>
 test('the queue shows buyers and publishers until they are decided', async () => {
   const buyer = await apply();
   const publisher = await apply({ kind: 'publisher' });
-  const waiting = async () => (await ok(market.admin.get('/admin/applications?decision=pending'))).items;
+  const waiting = async () =>
+    (await ok(market.admin.get('/admin/applications?decision=pending'))).items;
   expect(await waiting()).toMatchObject([
     { id: publisher.application.id, kind: 'publisher', ownerEmail: publisher.owner.email },
     { id: buyer.application.id, kind: 'buyer', country: 'US' },

@@ -1,8 +1,8 @@
 import type { adminApplicationsEndpoints } from '@ppc/core/contract/adminApplications';
 import type { Handlers } from '../../handler';
 import { lockBooks } from '../../ledger/wallets';
-import { actorOf, recordActivity } from '../../platform/activity';
 import { refused } from '../../refusal';
+import { acting } from '../adminAccess/acting';
 import { lockWorkspace } from '../workspace/lock';
 import { listApplications, readApplication } from './read';
 
@@ -15,8 +15,8 @@ const SUMMARIES = {
 export const adminApplicationsHandlers: Handlers<typeof adminApplicationsEndpoints> = {
   listAdminApplications: ({ db }, { query }) => listApplications(db, query),
 
-  decideApplication: ({ db, clock }, { caller, params, body }) =>
-    db.transaction().execute(async (trx) => {
+  decideApplication: (ctx, { caller, params, body }) =>
+    acting(ctx, caller, async (trx, record) => {
       await lockBooks(trx);
       const application = await readApplication(trx, params.id);
       const { id, workspaceId } = application;
@@ -31,14 +31,17 @@ export const adminApplicationsHandlers: Handlers<typeof adminApplicationsEndpoin
         throw refused('suspended', 'This workspace is suspended. Reinstate it first.');
       }
 
-      await trx.updateTable('applications').set({ decision, reason }).where('id', '=', id).execute();
+      await trx
+        .updateTable('applications')
+        .set({ decision, reason })
+        .where('id', '=', id)
+        .execute();
       await trx
         .updateTable('workspaces')
         .set({ status: decision })
         .where('id', '=', workspaceId)
         .execute();
-      const summary = reason ? `${SUMMARIES[decision]}: ${reason}` : SUMMARIES[decision];
-      await recordActivity(trx, { ...actorOf(caller, clock), workspaceId, summary });
+      await record(workspaceId, reason ? `${SUMMARIES[decision]}: ${reason}` : SUMMARIES[decision]);
       return { ...application, decision, reason };
     }),
 };

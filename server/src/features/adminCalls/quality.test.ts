@@ -16,7 +16,11 @@ const find = async ({ callId }) => (await list({ search: callId }))[0];
 test("an unsold call is found by its caller, its id or the switch's id", async () => {
   const routed = await market.ring(null, { to: '+18005550100', from: '+13035550177' });
   const call = await find(routed);
-  expect(call).toMatchObject({ buyerName: null, campaignName: null, rejectReason: 'unknown_number' });
+  expect(call).toMatchObject({
+    buyerName: null,
+    campaignName: null,
+    rejectReason: 'unknown_number',
+  });
 
   expect(await list({ search: '(303) 555-0177' })).toEqual([call]);
   expect(await list({ search: call.id.toUpperCase() })).toEqual([call]);
@@ -66,7 +70,11 @@ test('closing a stuck call frees its line and its money, once', async () => {
   const [{ id }] = await list({ only: 'active' });
 
   const closed = await ok(admin.post(`/admin/calls/${id}/close`));
-  expect(closed).toMatchObject({ state: 'completed', charge: '0.00', endReason: 'closed_by_admin' });
+  expect(closed).toMatchObject({
+    state: 'completed',
+    charge: '0.00',
+    endReason: 'closed_by_admin',
+  });
   expect(await ok(buyer.get('/wallet'))).toMatchObject({ balance: '1000.00', held: '0.00' });
   expect((await admin.post(`/admin/calls/${id}/close`)).body.code).toBe('already_ended');
   expect(await market.ring(campaign)).toMatchObject({ action: 'dial' });

@@ -29,7 +29,8 @@ export function listCalls(
   let calls = selectCalls(db);
   if (only === 'flagged') calls = calls.where((eb) => eb.ref('qualityFlag'));
   if (only === 'unsold') calls = calls.where('buyerWorkspaceId', 'is', null);
-  if (only === 'active') calls = calls.where('calls.id', 'in', db.selectFrom('holds').select('callId'));
+  if (only === 'active')
+    calls = calls.where('calls.id', 'in', db.selectFrom('holds').select('callId'));
   if (from) calls = calls.where('startedAtMs', '>=', startOfDayMs(from, timeZone));
   if (to) calls = calls.where('startedAtMs', '<', startOfDayMs(addDays(to, 1), timeZone));
   if (search) {

@@ -3,8 +3,8 @@ import { centsToDecimal } from '@ppc/core/rules/money';
 import { newId } from '../../db/ids';
 import type { Handlers } from '../../handler';
 import { lockBooks } from '../../ledger/wallets';
-import { actorOf, recordActivity } from '../../platform/activity';
 import { refused } from '../../refusal';
+import { acting } from '../adminAccess/acting';
 import { listBids, listCampaigns, readCampaign } from './read';
 import { countBidsStopped, longestBufferSec, termsAfter } from './terms';
 
@@ -31,8 +31,8 @@ export const adminCampaignsHandlers: Handlers<typeof adminCampaignsEndpoints> = 
     return { bidsStopped: await countBidsStopped(db, campaign, next) };
   },
 
-  updateCampaign: ({ db, clock }, { caller, params, body }) =>
-    db.transaction().execute(async (trx) => {
+  updateCampaign: (ctx, { caller, params, body }) =>
+    acting(ctx, caller, async (trx, record) => {
       await lockBooks(trx);
       const before = await readCampaign(trx, params.id);
       const { minBid, ...fields } = { ...body, ...(await termsAfter(trx, before, body)) };
@@ -42,11 +42,8 @@ export const adminCampaignsHandlers: Handlers<typeof adminCampaignsEndpoints> = 
         .where('id', '=', before.id)
         .execute();
       const after = await readCampaign(trx, before.id);
-      await recordActivity(trx, {
-        ...actorOf(caller, clock),
-        workspaceId: caller.workspace.id,
-        summary: `Edited ${after.name}: ${after.status}, minimum bid ${centsToDecimal(minBid)}, buffer ${after.bufferSec} s`,
-      });
+      const terms = `minimum bid ${centsToDecimal(minBid)}, buffer ${after.bufferSec} s`;
+      await record(caller.workspace.id, `Edited ${after.name}: ${after.status}, ${terms}`);
       return after;
     }),
 

@@ -10,13 +10,19 @@ type Terms = Pick<Campaign, 'minBid' | 'bufferSec' | 'maxBufferSec'>;
 
 export function longestBufferSec(bufferSec: number, chosenSec?: number | null): number {
   if (chosenSec && chosenSec < bufferSec) {
-    throw invalid({ maxBufferSec: `The longest buffer must be at least the buffer, ${bufferSec} s.` });
+    throw invalid({
+      maxBufferSec: `The longest buffer must be at least the buffer, ${bufferSec} s.`,
+    });
   }
   return chosenSec ?? 2 * bufferSec;
 }
 
 /** The terms after an edit. A longest buffer that was left at its default follows the buffer. */
-export async function termsAfter(db: Db, campaign: Campaign, change: CampaignChange): Promise<Terms> {
+export async function termsAfter(
+  db: Db,
+  campaign: Campaign,
+  change: CampaignChange,
+): Promise<Terms> {
   const { minBid = campaign.minBid, bufferSec = campaign.bufferSec } = change;
   const isDefault = campaign.maxBufferSec === longestBufferSec(campaign.bufferSec);
   const { maxBufferSec = isDefault ? null : campaign.maxBufferSec } = change;

@@ -12,7 +12,10 @@ function selectOffers(db: Db) {
     .select('offers.createdAtMs as createdAt');
 }
 
-export function listOffers(db: Db, query: PageQuery & { campaignId?: string }): Promise<Page<Offer>> {
+export function listOffers(
+  db: Db,
+  query: PageQuery & { campaignId?: string },
+): Promise<Page<Offer>> {
   let offers = selectOffers(db);
   if (query.campaignId) offers = offers.where('campaignId', '=', query.campaignId);
   return readPage(offers, 'offers.createdAtMs', query, (offer) => offer);

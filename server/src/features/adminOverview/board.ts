@@ -11,7 +11,10 @@ export async function readBoard(db: Db, nowMs: number, timeZone: string): Promis
   const { fromMs, toMs } = dayRange(today, today, timeZone);
   const count = db.fn.countAll<number>().as('count');
   const active = db.selectFrom('holds').select(count);
-  const recent = db.selectFrom('calls').select(count).where('startedAtMs', '>', nowMs - MINUTE_MS);
+  const recent = db
+    .selectFrom('calls')
+    .select(count)
+    .where('startedAtMs', '>', nowMs - MINUTE_MS);
   const figures = await totalsBetween(db, fromMs, toMs)
     .select(({ fn, lit }) => [
       active.$asScalar().as('activeCalls'),

@@ -1,4 +1,9 @@
-import type { Report, ReportFigures, ReportQuery, ReportRow } from '@ppc/core/contract/adminReports';
+import type {
+  Report,
+  ReportFigures,
+  ReportQuery,
+  ReportRow,
+} from '@ppc/core/contract/adminReports';
 import { sql } from 'kysely';
 import type { Db } from '../../db/tables';
 import { totalsBetween } from '../../ledger/totals';

@@ -73,7 +73,9 @@ test("for any range, zone and grouping, revenue less credits equals the ledger's
   const agrees = fc.asyncProperty(day, day, anyZone, anyGrouping, async (a, b, zone, groupBy) => {
     const [from, to] = [a, b].sort();
     await ok(admin.patch('/workspace', { timeZone: zone }));
-    const { total } = await ok(admin.get(`/admin/reports?from=${from}&to=${to}&groupBy=${groupBy}`));
+    const { total } = await ok(
+      admin.get(`/admin/reports?from=${from}&to=${to}&groupBy=${groupBy}`),
+    );
     const postedCents = entries.reduce((sum, { createdAtMs, amountCents }) => {
       const date = DateTime.fromMillis(createdAtMs, { zone }).toISODate();
       return from <= date && date <= to ? sum - amountCents : sum;

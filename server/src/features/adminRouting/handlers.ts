@@ -20,7 +20,12 @@ export const adminRoutingHandlers: Handlers<typeof adminRoutingEndpoints> = {
   deleteRoutingRule: (ctx, { caller, params }) => deleteRule(ctx, caller, params.id),
 
   listSwitchKeys: ({ db }, { query }) =>
-    readPage(db.selectFrom('switchKeys').selectAll(), 'switchKeys.createdAtMs', query, presentSwitchKey),
+    readPage(
+      db.selectFrom('switchKeys').selectAll(),
+      'switchKeys.createdAtMs',
+      query,
+      presentSwitchKey,
+    ),
 
   createSwitchKey: (ctx, { caller, body }) => createSwitchKey(ctx, caller, body.name),
 

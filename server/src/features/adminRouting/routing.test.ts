@@ -19,11 +19,15 @@ test('a rule puts a lower bid first, is replaced by the next, and can be removed
   const first = await save({ priority: 60, concurrencyCap: 3 });
   const second = await save({ priority: 1 });
   expect(second).toEqual({ ...first, priority: 1, concurrencyCap: null });
-  expect((await ok(admin.get(`/admin/routing-rules?campaignId=${campaign.id}`))).items).toEqual([second]);
-  expect((await ok(admin.get(`/admin/campaigns/${campaign.id}/destinations`))).items).toMatchObject([
-    { destinationId: low.destination.id, ruleId: second.id, priority: 1, weight: 5 },
-    { destinationId: high.destination.id, ruleId: null, priority: 50, weight: 10 },
+  expect((await ok(admin.get(`/admin/routing-rules?campaignId=${campaign.id}`))).items).toEqual([
+    second,
   ]);
+  expect((await ok(admin.get(`/admin/campaigns/${campaign.id}/destinations`))).items).toMatchObject(
+    [
+      { destinationId: low.destination.id, ruleId: second.id, priority: 1, weight: 5 },
+      { destinationId: high.destination.id, ruleId: null, priority: 50, weight: 10 },
+    ],
+  );
   expect((await market.call(campaign)).target).toBe(low.destination.target);
 
   await ok(admin.delete(`/admin/routing-rules/${second.id}`));

@@ -7,8 +7,8 @@ import { readPage, type Page, type PageQuery } from '../../db/paging';
 import type { Db, Tables } from '../../db/tables';
 import type { Member } from '../../handler';
 import { lockBooks } from '../../ledger/wallets';
-import { actorOf, recordActivity } from '../../platform/activity';
 import { notFound } from '../../refusal';
+import { acting } from '../adminAccess/acting';
 import { readCampaign } from '../adminCampaigns/read';
 
 type RuleRow = Selectable<Tables['routingRules']>;
@@ -25,7 +25,9 @@ export async function listRoutedDestinations(
     .innerJoin('bids', 'bids.workspaceId', 'destinations.workspaceId')
     .innerJoin('workspaces', 'workspaces.id', 'destinations.workspaceId')
     .leftJoin('routingRules as rule', (join) =>
-      join.onRef('rule.destinationId', '=', 'destinations.id').on('rule.campaignId', '=', campaignId),
+      join
+        .onRef('rule.destinationId', '=', 'destinations.id')
+        .on('rule.campaignId', '=', campaignId),
     )
     .where('bids.campaignId', '=', campaignId)
     .where('destinations.deletedAtMs', 'is', null)
@@ -55,13 +57,15 @@ async function describeRoute(
 }
 
 export function saveRule(ctx: Context, admin: Member, terms: RuleTerms): Promise<RuleRow> {
-  return ctx.db.transaction().execute(async (trx) => {
+  return acting(ctx, admin, async (trx, record) => {
     await lockBooks(trx);
     const { workspaceId, route, isDeleted } = await describeRoute(trx, terms);
     if (isDeleted) throw notFound();
     const cap = terms.concurrencyCap ? `, ${terms.concurrencyCap} at once` : '';
-    const summary = `Set ${route} to priority ${terms.priority}, weight ${terms.weight}${cap}`;
-    await recordActivity(trx, { ...actorOf(admin, ctx.clock), workspaceId, summary });
+    await record(
+      workspaceId,
+      `Set ${route} to priority ${terms.priority}, weight ${terms.weight}${cap}`,
+    );
     return trx
       .insertInto('routingRules')
       .values({ ...terms, id: newId(), createdAtMs: ctx.clock.nowMs() })
@@ -72,7 +76,7 @@ export function saveRule(ctx: Context, admin: Member, terms: RuleTerms): Promise
 }
 
 export function deleteRule(ctx: Context, admin: Member, id: string): Promise<void> {
-  return ctx.db.transaction().execute(async (trx) => {
+  return acting(ctx, admin, async (trx, record) => {
     await lockBooks(trx);
     const rule = await trx
       .deleteFrom('routingRules')
@@ -80,7 +84,6 @@ export function deleteRule(ctx: Context, admin: Member, id: string): Promise<voi
       .returningAll()
       .executeTakeFirstOrThrow(notFound);
     const { workspaceId, route } = await describeRoute(trx, rule);
-    const summary = `Returned ${route} to the default routing`;
-    await recordActivity(trx, { ...actorOf(admin, ctx.clock), workspaceId, summary });
+    await record(workspaceId, `Returned ${route} to the default routing`);
   });
 }
