@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { text } from './fields';
 
-const PASSWORD_MIN = 8;
+export const PASSWORD_MIN = 8;
 const PASSWORD_MAX = 200;
 
 export const typedPassword = z

@@ -1,29 +1,31 @@
-import type { supportEndpoints } from '@ppc/core/contract/support';
+import type { supportEndpoints, TicketMessage } from '@ppc/core/contract/support';
+import type { Context } from '../../context';
 import { newId } from '../../db/ids';
-import type { Handlers } from '../../handler';
+import type { Handlers, Member } from '../../handler';
 import { addMessage, readThread, readTicket, readTickets, setStatus } from './tickets';
 
-type Support = Handlers<typeof supportEndpoints>;
-
-const list: Support['listTickets'] = ({ db }, { caller, query }) => readTickets(db, caller, query);
-const read: Support['getTicket'] = ({ db }, { caller, params }) =>
-  readTicket(db, caller, params.id);
-const thread: Support['listTicketMessages'] = ({ db }, { caller, params, query }) =>
-  readThread(db, caller, params.id, query);
-const write: Support['replyToTicket'] = ({ db, clock }, { caller, params, body }) =>
-  db
+function reply(
+  ctx: Context,
+  author: Member,
+  ticketId: string,
+  body: string,
+): Promise<TicketMessage> {
+  return ctx.db
     .transaction()
-    .execute((trx) => addMessage(trx, caller, { ticketId: params.id, ...body }, clock.nowMs()));
+    .execute((trx) => addMessage(trx, author, { ticketId, body }, ctx.clock.nowMs()));
+}
 
-export const supportHandlers: Support = {
-  listTickets: list,
-  listAdminTickets: list,
-  getTicket: read,
-  getAdminTicket: read,
-  listTicketMessages: thread,
-  listAdminTicketMessages: thread,
-  replyToTicket: write,
-  answerTicket: write,
+export const supportHandlers: Handlers<typeof supportEndpoints> = {
+  listTickets: ({ db }, { caller, query }) => readTickets(db, caller, query),
+  listAdminTickets: ({ db }, { caller, query }) => readTickets(db, caller, query),
+  getTicket: ({ db }, { caller, params }) => readTicket(db, caller, params.id),
+  getAdminTicket: ({ db }, { caller, params }) => readTicket(db, caller, params.id),
+  listTicketMessages: ({ db }, { caller, params, query }) =>
+    readThread(db, caller, params.id, query),
+  listAdminTicketMessages: ({ db }, { caller, params, query }) =>
+    readThread(db, caller, params.id, query),
+  replyToTicket: (ctx, { caller, params, body }) => reply(ctx, caller, params.id, body.body),
+  answerTicket: (ctx, { caller, params, body }) => reply(ctx, caller, params.id, body.body),
 
   openTicket: ({ db, clock }, { caller, body: { subject, body } }) =>
     db.transaction().execute(async (trx) => {

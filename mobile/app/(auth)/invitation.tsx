@@ -1,0 +1,1 @@
+export { InvitationLink as default } from '@/components/workspaces/InvitationLink';

@@ -1,0 +1,1 @@
+export { AdminTicketScreen as default } from '@/components/support/AdminTicketScreen';

@@ -1,0 +1,1 @@
+export { AdminWorkspaceScreen as default } from '@/components/adminAccess/AdminWorkspaceScreen';

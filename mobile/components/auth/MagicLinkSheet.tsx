@@ -1,0 +1,37 @@
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/common/Button';
+import { FormSheet } from '@/components/common/form/FormSheet';
+import { TextField } from '@/components/common/form/TextField';
+import { Sheet } from '@/components/common/Sheet';
+import { Text } from '@/components/common/Text';
+import { useApiForm, useFormValues } from '@/hooks/useApiForm';
+
+export function MagicLinkSheet({
+  email,
+  onClose,
+}: {
+  email: string;
+  onClose: () => void;
+}): ReactNode {
+  const [isSent, setIsSent] = useState(false);
+  const form = useApiForm('requestMagicLink', {
+    defaults: { email },
+    refreshes: [],
+    onSaved: () => setIsSent(true),
+  });
+  const typed = useFormValues(form);
+
+  if (isSent) {
+    return (
+      <Sheet title="Check your email" onClose={onClose}>
+        <Text>A link is on its way to {typed.email.trim()}. It works once, for 10 minutes.</Text>
+        <Button worksOffline label="Done" onPress={onClose} />
+      </Sheet>
+    );
+  }
+  return (
+    <FormSheet form={form} title="Sign in by email" submitLabel="Send link" onClose={onClose}>
+      <TextField form={form} name="email" label="Email" kind="email" submitOnEnter />
+    </FormSheet>
+  );
+}
