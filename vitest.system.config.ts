@@ -1,5 +1,5 @@
 import { defineConfig } from 'vitest/config';
-import { PATIENT } from './vitest.config.ts';
+import { PATIENT } from './vitest.config';
 
 export default defineConfig({
   test: {
