@@ -14,9 +14,11 @@ export function localUrl({ host, port }: Pick<Settings, 'host' | 'port'>): strin
   return `http://${isIPv6(reachable) ? `[${reachable}]` : reachable}:${port}`;
 }
 
-/** Serves the API and the web app, and gives their address. */
+export const addWebApp = (app: FastifyInstance): Promise<void> =>
+  serveWebApp(app, packagePath('dist/web'));
+
+/** Gives the address that it listens on. */
 export async function listen(app: FastifyInstance, { host, port }: Settings): Promise<string> {
-  await serveWebApp(app, packagePath('dist/web'));
   await app.ready();
   await app.listen({ host, port }).catch(({ code }: NodeJS.ErrnoException) => {
     const cause = code === 'EADDRINUSE' ? 'another program is using that port' : code;

@@ -1,12 +1,13 @@
 import { buildApp } from '../app';
 import { prepareSetup } from '../features/auth/setup';
 import { withInstallation } from '../installation/open';
-import { listen, serveUntilStopped } from './serve';
+import { addWebApp, listen, serveUntilStopped } from './serve';
 
 export function start(): Promise<void> {
   return withInstallation(process.env, async (installation) => {
     const { settings } = installation;
     const { app, ctx, startJobs } = await buildApp({ ...installation, logger: { level: 'warn' } });
+    await addWebApp(app);
     const setupCode = await prepareSetup(ctx);
     const url = await listen(app, settings);
     startJobs();
