@@ -1,29 +1,18 @@
 import { readFileSync } from 'node:fs';
+import { SUBDIVISION_NAMES } from '@ppc/core/rules/regions';
 import { deserialize } from 'bson';
 
-// Named as the geocoder's table names them, misspellings included.
-const STATES = `AL Alabama,AK Alaska,AZ Arizona,AR Arkansas,CA California,CO Colorado,CT Connecticut,
-  DE Delaware,DC Washington D.C.,FL Florida,GA Georgia,HI Hawaii,ID Idaho,IL Illinois,IN Indiana,
-  IA Iowa,KS Kansas,KY Kentucky,LA Louisiana,ME Maine,MD Maryland,MA Massachusetts,MI Michigan,
-  MN Minnesota,MS Mississippi,MO Missouri,MT Montana,NE Nebraska,NV Nevada,NH New Hampshire,
-  NJ New Jersey,NM New Mexico,NY New York,NC North Carolina,ND North Dakota,OH Ohio,OK Oklahoma,
-  OR Oregon,PA Pennsylvania,RI Rhode Island,SC South Carolina,SD South Dakota,TN Tennessee,TX Texas,
-  UT Utah,VT Vermont,VA Virginia,WA Washington State,WV West Virginia,WI Wisconsin,WY Wyoming`;
-const PROVINCES = `AB Alberta,BC British Columbia,BC British Colombia,MB Manitoba,NB New Brunswick,
-  NL Newfoundland and Labrador,NS Nova Scotia,NT Northwest Territories,NU Nunavut,ON Ontario,
-  PE Prince Edward Island,QC Quebec,SK Saskatchewan,YT Yukon,YT Watson Lake`;
+// The geocoder gives free text: a name, a town and a postal code, or one of these.
+const OTHER_NAMES = {
+  'Washington D.C.': 'US-DC',
+  'Washington State': 'US-WA',
+  'British Colombia': 'CA-BC',
+  'Watson Lake': 'CA-YT',
+};
 
-function regionsByName(country: string, list: string): [string, string][] {
-  return list.split(/,\s*/).flatMap((entry): [string, string][] => {
-    const code = entry.slice(0, 2);
-    return [
-      [code, `${country}-${code}`],
-      [entry.slice(3), `${country}-${code}`],
-    ];
-  });
-}
-
-const REGIONS = new Map([...regionsByName('US', STATES), ...regionsByName('CA', PROVINCES)]);
+const REGIONS = new Map(Object.entries(OTHER_NAMES));
+for (const [region, name] of SUBDIVISION_NAMES)
+  REGIONS.set(name, region).set(region.slice(3), region);
 
 export interface Place {
   area: string;
