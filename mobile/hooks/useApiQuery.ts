@@ -8,8 +8,10 @@ export function useApiQuery<N extends EndpointName>(
   request: RequestOf<N>,
   options?: ReadOptions,
 ): UseQueryResult<ReplyOf<N>> {
+  // Widened, since the compiler cannot form a union of every name and request.
+  const queryKey = [name as unknown, request as unknown];
   return useQuery<ReplyOf<N>>({
-    queryKey: [name, request],
+    queryKey,
     queryFn: ({ signal }) => api(name, request, { signal }),
     ...useReadOptions(options),
   });

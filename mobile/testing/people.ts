@@ -51,5 +51,12 @@ export function meWith(
     mfaEnrolled: false,
     createdAt: 0,
   };
-  return { user, mfaVerifiedAt: null, memberships, invitations };
+  return {
+    user,
+    mfaVerifiedAt: null,
+    emailProven: true,
+    needsCurrentPassword: true,
+    memberships,
+    invitations,
+  };
 }

@@ -38,6 +38,7 @@ jest.mock('expo-router', () => {
   return {
     router,
     useRouter: () => router,
+    useSegments: () => ['(main)', '(tabs)'],
     usePathname: jest.fn(() => '/'),
     useLocalSearchParams: jest.fn(() => ({})),
     Redirect: 'Redirect',
@@ -54,6 +55,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(80),
   };
 });
+
+// FlashList redraws itself a frame after it mounts, which no test can wrap in act().
+const logError = console.error;
+console.error = (...parts) => {
+  if (parts[1] !== 'ViewHolderCollection') logError(...parts);
+};
 
 configure({ asyncUtilTimeout: 15_000 });
 notifyManager.setNotifyFunction((notify) => void act(notify));

@@ -4,11 +4,15 @@ import { useRefresh } from '@/hooks/useRefresh';
 import { formatSpan } from '@/lib/format';
 import { Banner } from './Banner';
 
+function ago(ms: number): string {
+  return ms < 60_000 ? 'just now' : `${formatSpan(ms)} ago`;
+}
+
 export function OfflineNotice({ savedAtMs }: { savedAtMs?: number }): ReactNode {
   const { refreshing, onRefresh } = useRefresh();
   const nowMs = useNow(30_000);
   const message = savedAtMs
-    ? `Read-only. Updated ${formatSpan(nowMs - savedAtMs)} ago.`
+    ? `Read-only. Updated ${ago(nowMs - savedAtMs)}.`
     : 'Nothing can be changed until it is back.';
   return (
     <Banner

@@ -1,13 +1,14 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useId, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii } from '@/constants/theme';
 import { DataAgesContext, ReportAgeContext } from '@/hooks/useDataAges';
+import { useIsFocused } from '@/hooks/useIsShown';
 import { useIsWide } from '@/hooks/useIsWide';
 import { confirm } from '@/lib/feedback';
 import { Button, type Action } from './Button';
 import { IconButton } from './IconButton';
-import { Overlays } from './Overlays';
+import { Overlays, useIsCovered } from './Overlays';
 import { Row } from './Row';
 import { ScrollArea } from './ScrollArea';
 import { SlideIn } from './SlideIn';
@@ -38,6 +39,10 @@ export function Sheet(props: Props): ReactNode {
   const { title, onClose, action, cancelLabel = 'Cancel', dirty, notice, children } = props;
   const { top, bottom } = useSafeAreaInsets();
   const wide = useIsWide();
+  const focused = useIsFocused();
+  const id = useId();
+  // On a phone what covers a sheet is inside it, and the system hides the rest.
+  const hidden = useIsCovered(id) && Platform.OS === 'web';
 
   async function close(): Promise<void> {
     if (!dirty || (await confirm(DISCARD))) onClose();
@@ -47,7 +52,9 @@ export function Sheet(props: Props): ReactNode {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      visible={focused}
       aria-label={title}
+      aria-hidden={hidden}
       onRequestClose={close}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
@@ -84,7 +91,7 @@ export function Sheet(props: Props): ReactNode {
           </SlideIn>
         </View>
       </KeyboardAvoidingView>
-      <Overlays />
+      <Overlays id={id} />
     </Modal>
   );
 }

@@ -23,7 +23,7 @@ export interface RowProps<Item> {
 
 export function TableHeadings<Item>({ columns }: Pick<RowProps<Item>, 'columns'>): ReactNode {
   return (
-    <Row gap={16} style={[styles.row, styles.headings]}>
+    <View style={[styles.row, styles.headings]}>
       {columns.map((column, index) => (
         <Cell key={index} column={column}>
           <Text variant="caption" weight="semibold" color="grey">
@@ -31,7 +31,7 @@ export function TableHeadings<Item>({ columns }: Pick<RowProps<Item>, 'columns'>
           </Text>
         </Cell>
       ))}
-    </Row>
+    </View>
   );
 }
 
@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 16,
+    gap: 24,
     minHeight: 54,
     paddingHorizontal: 16,
     paddingVertical: 6,

@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     ...StyleSheet.absoluteFillObject,
     width: '100%',
     height: '100%',
-    opacity: 0.01,
+    opacity: 0,
     fontSize: 16,
   },
   wheelItem: { color: colors.ink, fontSize: 17 },
