@@ -20,6 +20,7 @@ export interface ApplicationValues {
   timeZone: string;
   kind?: string;
   referralCode?: string;
+  ownerEmail?: string;
 }
 
 export function applicationBody<Values extends ApplicationValues>(values: Values): object {

@@ -45,7 +45,7 @@ function drawBand(pdf: PDFKit.PDFDocument, { issuer }: Statement): void {
 }
 
 function drawAddressee(pdf: PDFKit.PDFDocument, statement: Statement): void {
-  const status = statement.status === 'paid' ? 'Paid' : 'Open: the month is still running';
+  const status = statement.status === 'paid' ? 'Paid' : 'Open until the month ends';
   pdf
     .fontSize(10)
     .fillColor(MUTED)

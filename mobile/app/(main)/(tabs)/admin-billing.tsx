@@ -1,0 +1,1 @@
+export { AdminBillingScreen as default } from '@/components/adminBilling/AdminBillingScreen';

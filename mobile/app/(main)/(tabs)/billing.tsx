@@ -1,0 +1,1 @@
+export { PartnerBillingScreen as default } from '@/components/partners/PartnerBillingScreen';

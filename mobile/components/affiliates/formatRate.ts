@@ -1,0 +1,3 @@
+export function formatRate(rateBps: number): string {
+  return `${rateBps / 100}%`;
+}
