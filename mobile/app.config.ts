@@ -4,9 +4,11 @@ const NAVY = '#151D4F';
 const APP_ID = 'com.paypercall.console';
 
 // Only the web export sets a base URL. The web app talks to the server that served it.
-const { API_URL, WEB_BASE_URL, NODE_ENV } = process.env;
+const API_URL = process.env.API_URL;
+const WEB_BASE_URL = process.env.WEB_BASE_URL;
+const isRelease = process.env.NODE_ENV === 'production';
 
-if (NODE_ENV === 'production' && !WEB_BASE_URL && !API_URL?.startsWith('https://')) {
+if (isRelease && !WEB_BASE_URL && !API_URL?.startsWith('https://')) {
   throw new Error('A release build needs API_URL, the https:// address of your server.');
 }
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { NumberField, type Notation, type NumberFieldProps } from './NumberField';
+import { NumberField, type Spelling, type NumberFieldProps } from './NumberField';
 
 const DIGITS = /^(\d{1,12}|[1-9]\d{0,2}([.,\s]\d{3}){1,3})$/;
 
-const WHOLE: Notation = {
+const WHOLE: Spelling = {
   inputMode: 'numeric',
   read: (typed) => (DIGITS.test(typed.trim()) ? Number(typed.replace(/\D/g, '')) : null),
   show: String,
@@ -15,5 +15,5 @@ const WHOLE: Notation = {
 export function IntegerField<Values extends FieldValues>(
   props: NumberFieldProps<Values>,
 ): ReactNode {
-  return <NumberField {...props} notation={WHOLE} />;
+  return <NumberField {...props} spelling={WHOLE} />;
 }

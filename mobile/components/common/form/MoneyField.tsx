@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { DECIMAL_MARK } from '@/lib/format';
-import { NumberField, type Notation, type NumberFieldProps } from './NumberField';
+import { NumberField, type Spelling, type NumberFieldProps } from './NumberField';
 
 function centsOf(typed: string, mark?: DecimalMark): number | null {
   const reading = readAmount(typed, mark);
   return 'cents' in reading ? reading.cents : null;
 }
 
-const CENTS: Notation = {
+const CENTS: Spelling = {
   inputMode: 'decimal',
   read: (typed) => centsOf(typed, DECIMAL_MARK),
   show: (cents) => centsToDecimal(cents).replace('.', DECIMAL_MARK),
@@ -19,5 +19,5 @@ const CENTS: Notation = {
 };
 
 export function MoneyField<Values extends FieldValues>(props: NumberFieldProps<Values>): ReactNode {
-  return <NumberField unit={useWorkspace().currency} {...props} notation={CENTS} />;
+  return <NumberField unit={useWorkspace().currency} {...props} spelling={CENTS} />;
 }

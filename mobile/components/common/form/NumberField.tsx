@@ -17,7 +17,7 @@ export interface NumberFieldProps<Values extends FieldValues> extends FieldProps
 }
 
 /** How one kind of number passes between the keyboard, whole units and the form. */
-export interface Notation {
+export interface Spelling {
   inputMode: 'decimal' | 'numeric';
   read: (typed: string) => number | null;
   show: (units: number) => string;
@@ -27,21 +27,21 @@ export interface Notation {
 
 /** The form holds what was meant or, if that is unclear, what was typed, for the schema to explain. */
 export function NumberField<Values extends FieldValues>(
-  props: NumberFieldProps<Values> & { notation: Notation },
+  props: NumberFieldProps<Values> & { spelling: Spelling },
 ): ReactNode {
-  const { notation, stepper, placeholder, unit, autoFocus, ...field } = props;
+  const { spelling, stepper, placeholder, unit, autoFocus, ...field } = props;
   const input = useRef<TextInput>(null);
   const [draft, setDraft] = useState<{ typed: string; value: unknown }>();
 
   return (
     <Field {...field} inputRef={input}>
       {({ value, onChange, invalid }) => {
-        const units = notation.fromWire(value);
-        const tidy = units === null ? String(value ?? '') : notation.show(units);
+        const units = spelling.fromWire(value);
+        const tidy = units === null ? String(value ?? '') : spelling.show(units);
 
         function type(typed: string): void {
-          const read = notation.read(typed);
-          const next = read === null ? typed.trim() : notation.toWire(read);
+          const read = spelling.read(typed);
+          const next = read === null ? typed.trim() : spelling.toWire(read);
           setDraft({ typed, value: next });
           onChange(next);
         }
@@ -59,7 +59,7 @@ export function NumberField<Values extends FieldValues>(
               icon={direction > 0 ? 'add' : 'remove'}
               label={`${direction > 0 ? 'Increase' : 'Decrease'} ${field.label.toLowerCase()}`}
               disabled={next === units}
-              onPress={() => onChange(notation.toWire(next))}
+              onPress={() => onChange(spelling.toWire(next))}
             />
           );
         }
@@ -70,7 +70,7 @@ export function NumberField<Values extends FieldValues>(
               <Input
                 ref={input}
                 aria-label={field.label}
-                inputMode={notation.inputMode}
+                inputMode={spelling.inputMode}
                 value={draft && draft.value === value ? draft.typed : tidy}
                 onChangeText={type}
                 onBlur={() => setDraft(undefined)}
