@@ -1,0 +1,1 @@
+export { AdminCampaignScreen as default } from '@/components/adminCampaigns/AdminCampaignScreen';

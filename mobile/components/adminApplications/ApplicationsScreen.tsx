@@ -1,0 +1,40 @@
+import type { ReviewedApplication } from '@ppc/core/contract/adminApplications';
+import { useState, type ReactNode } from 'react';
+import { ChipGroup } from '@/components/common/ChipGroup';
+import { PagedList } from '@/components/common/PagedList';
+import { Screen } from '@/components/common/Screen';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { ApplicationCard } from './ApplicationCard';
+import { DECISIONS } from './decisions';
+
+type Decision = ReviewedApplication['decision'];
+
+const FILTERS = (Object.keys(DECISIONS) as Decision[]).map((value) => ({
+  value,
+  label: DECISIONS[value].label,
+}));
+
+export function ApplicationsScreen(): ReactNode {
+  const [decision, setDecision] = useState<Decision>('pending');
+  const applications = usePagedQuery('listAdminApplications', { query: { decision } });
+
+  return (
+    <Screen title="Applications" scroll={false}>
+      <PagedList
+        query={applications}
+        grid
+        header={
+          <ChipGroup label="Decision" options={FILTERS} value={decision} onChange={setDecision} />
+        }
+        renderItem={(application) => (
+          <ApplicationCard key={application.id} application={application} />
+        )}
+        empty={{
+          icon: 'document-text-outline',
+          title: decision === 'pending' ? 'No applications waiting' : 'No applications here',
+          hint: 'Buyers and publishers apply after creating a login.',
+        }}
+      />
+    </Screen>
+  );
+}

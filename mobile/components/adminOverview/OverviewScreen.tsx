@@ -1,0 +1,44 @@
+import { useState, type ReactNode } from 'react';
+import { Chip } from '@/components/common/Chip';
+import { QueryState } from '@/components/common/QueryState';
+import { Row } from '@/components/common/Row';
+import { Screen } from '@/components/common/Screen';
+import { Text } from '@/components/common/Text';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import { LiveBoard } from './LiveBoard';
+import { WeekChart } from './WeekChart';
+
+const BOARD_POLL_MS = 5000;
+const CHART_POLL_MS = 60_000;
+
+export function OverviewScreen(): ReactNode {
+  const { timeZone } = useWorkspace();
+  const [isPaused, setPaused] = useState(false);
+  const board = useApiQuery('getOverview', {}, { pollMs: isPaused ? undefined : BOARD_POLL_MS });
+  const week = useApiQuery('getOverviewDays', {}, { pollMs: isPaused ? undefined : CHART_POLL_MS });
+
+  return (
+    <Screen title="Overview">
+      <Row between>
+        <Text variant="caption" grow>
+          Days and times are in {timeZone}
+        </Text>
+        <Chip
+          label={isPaused ? 'Resume updates' : 'Pause updates'}
+          icon={isPaused ? 'play' : 'pause'}
+          selected={isPaused}
+          onPress={() => setPaused(!isPaused)}
+        />
+      </Row>
+      <QueryState query={board}>
+        {(overview) => (
+          <>
+            <LiveBoard overview={overview} isPaused={isPaused} />
+            <QueryState query={week}>{({ days }) => <WeekChart days={days} />}</QueryState>
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
