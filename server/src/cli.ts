@@ -7,6 +7,7 @@ import { demo } from './commands/demo';
 import { recover } from './commands/recover';
 import { restore } from './commands/restore';
 import { start } from './commands/start';
+import { runSwitch } from './commands/switch';
 import { OperatorError } from './operatorError';
 import { Refusal } from './refusal';
 
@@ -24,6 +25,10 @@ program
   .description('run the stand-in: seed data and simulated calls, all in memory')
   .option('--lan', 'listen on the local network and print a QR code for a phone')
   .action(demo);
+program
+  .command('switch')
+  .description('run the phone switch (Kamailio and rtpengine) for a SIP trunk')
+  .action(runSwitch);
 program
   .command('backup')
   .description('write the database, the recordings and the secret to one archive')

@@ -27,10 +27,14 @@ export async function listen(app: FastifyInstance, { host, port }: Settings): Pr
   return localUrl({ host, port: (app.server.address() as AddressInfo).port });
 }
 
+export function stopSignal(): Promise<unknown> {
+  // npm passes Ctrl-C on as well, so a second signal must not cut the first one short.
+  return new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+}
+
 /** Waits for SIGTERM or Ctrl-C, then finishes what is in flight and closes the app. */
 export async function serveUntilStopped(app: FastifyInstance): Promise<void> {
-  // npm passes Ctrl-C on as well, so a second signal must not cut the first one short.
-  await new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+  await stopSignal();
   // A kept-alive connection would otherwise stay open long after its last reply.
   setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_MS).unref();
   setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
