@@ -1,5 +1,5 @@
 import { defineConfig } from 'vitest/config';
-import { PATIENT } from './vitest.config';
+import { PATIENT } from './vitest.config.ts';
 
 export default defineConfig({
   test: {

@@ -25,7 +25,9 @@ import { listTables, loadTable, withoutForeignKeys } from './tables';
 
 async function unpack(path: string, folder: string): Promise<Manifest> {
   try {
-    await tar.extract({
+    tar.extract({
+      // Otherwise files are still being written when a damaged archive is refused.
+      sync: true,
       file: path,
       cwd: folder,
       strict: true,
