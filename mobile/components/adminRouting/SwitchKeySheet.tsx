@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Banner } from '@/components/common/Banner';
+import { Button } from '@/components/common/Button';
 import { CopyableText } from '@/components/common/CopyableText';
 import { FormSheet } from '@/components/common/form/FormSheet';
 import { TextField } from '@/components/common/form/TextField';
@@ -15,7 +16,7 @@ export function SwitchKeySheet({ onClose }: { onClose: () => void }): ReactNode 
 
   if (key) {
     return (
-      <Sheet title="Your switch key" cancelLabel="Done" onClose={onClose}>
+      <Sheet title="Your switch key" onClose={onClose}>
         <Banner
           tone="amber"
           icon="key-outline"
@@ -23,6 +24,7 @@ export function SwitchKeySheet({ onClose }: { onClose: () => void }): ReactNode 
           message="It is not shown again. Give it to your phone switch as SWITCH_KEY."
         />
         <CopyableText label="Switch key" value={key} />
+        <Button worksOffline label="Done" onPress={onClose} />
       </Sheet>
     );
   }
