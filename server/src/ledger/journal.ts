@@ -84,7 +84,7 @@ export class Journal {
       walletEntries: this.entries,
       holds: [...this.holds.values()],
       released: this.released,
-      callTotals: [...callTotals.values()],
+      callTotals,
       statementLines: [...statementLines.values()],
       talkTimes: [...talkTimes.values()],
       bidDays: [...bidDays.values()],

@@ -11,7 +11,12 @@ export const LAST_TALK_STEP_SEC = 3600;
 
 type Parties = Pick<CallRow, 'buyerWorkspaceId' | 'campaignId' | 'publisherWorkspaceId'>;
 
-const NOTHING: CallMeasures = {
+const emptyTotals = (parties: Parties, spanMs: number, bucketMs: number): Tables['callTotals'] => ({
+  buyerWorkspaceId: parties.buyerWorkspaceId,
+  spanMs,
+  bucketMs,
+  campaignId: parties.campaignId,
+  publisherWorkspaceId: parties.publisherWorkspaceId,
   calls: 0,
   answered: 0,
   qualified: 0,
@@ -24,11 +29,11 @@ const NOTHING: CallMeasures = {
   creditCents: 0,
   payoutCents: 0,
   partnerMarginCents: 0,
-};
+});
 
 /** What one transaction adds to each table of totals. */
 export class Rollups {
-  readonly callTotals = new Map<string, Tables['callTotals']>();
+  private readonly totalsByBuyer = new Map<string | null, Tables['callTotals'][]>();
   readonly statementLines = new Map<string, Tables['statementLines']>();
   readonly talkTimes = new Map<string, Tables['talkTimes']>();
   readonly bidDays = new Map<string, Tables['bidDays']>();
@@ -96,19 +101,27 @@ export class Rollups {
     line.partnerMarginCents += marginCents;
   }
 
+  get callTotals(): Tables['callTotals'][] {
+    return [...this.totalsByBuyer.values()].flat();
+  }
+
+  /** A buyer has few rows in one batch, and searching them is quicker than building a key. */
   private totalsAt(atMs: number, parties: Parties): CallMeasures[] {
     const { buyerWorkspaceId, campaignId, publisherWorkspaceId } = parties;
-    return SPANS_MS.map((spanMs, tier) => {
+    const rows = getOrAdd(this.totalsByBuyer, buyerWorkspaceId, () => []);
+    return SPANS_MS.map((spanMs) => {
       const bucketMs = floorTo(atMs, spanMs);
-      const key = `${tier} ${bucketMs / spanMs} ${buyerWorkspaceId}${campaignId}${publisherWorkspaceId}`;
-      return getOrAdd(this.callTotals, key, () => ({
-        ...NOTHING,
-        buyerWorkspaceId,
-        spanMs,
-        bucketMs,
-        campaignId,
-        publisherWorkspaceId,
-      }));
+      const known = rows.findLast(
+        (row) =>
+          row.bucketMs === bucketMs &&
+          row.spanMs === spanMs &&
+          row.campaignId === campaignId &&
+          row.publisherWorkspaceId === publisherWorkspaceId,
+      );
+      if (known) return known;
+      const row = emptyTotals(parties, spanMs, bucketMs);
+      rows.push(row);
+      return row;
     });
   }
 }

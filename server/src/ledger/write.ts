@@ -55,5 +55,7 @@ export async function writeNextRevision(
 
 /** For changes that routing does not depend on, so that no router has to reload. */
 export async function writeAside(db: Db, changes: BookChanges): Promise<void> {
-  await sql`select write_books(${serialize(changes)}) from books for update`.execute(db);
+  await sql`
+    with turn as materialized (select from books for update)
+    select write_books(${serialize(changes)}) from turn`.execute(db);
 }

@@ -1,5 +1,11 @@
-import { findBlocker, lineState, type Blocker, type LineState } from '@ppc/core/rules/blockers';
-import { DEFAULT_PRIORITY, type Rank } from '@ppc/core/rules/ranking';
+import {
+  findBlocker,
+  lineState,
+  type Blocker,
+  type LineState,
+  type SkipReason,
+} from '@ppc/core/rules/blockers';
+import type { Rank } from '@ppc/core/rules/ranking';
 import { availableCents } from '../ledger/wallets';
 import { localTime } from '../platform/localTime';
 import type { Bid, Line } from './market';
@@ -22,15 +28,10 @@ function freeLines({ destination, campaignCap }: Line, campaignId: string, usage
   return Math.min(free, campaignCap - (inUse.byCampaign.get(campaignId) ?? 0));
 }
 
-/** The priority of the best line that can ring, or of the best line if none can. */
-function bestPriority(lines: Line[], states: LineState[]): number {
-  const canRing = states.includes('receiving');
-  const best = lines.reduce(
-    (lowest, { priority }, index) =>
-      !canRing || states[index] === 'receiving' ? Math.min(lowest, priority) : lowest,
-    Infinity,
-  );
-  return best === Infinity ? DEFAULT_PRIORITY : best;
+function priorityNow({ lines, bestPriority }: Bid, states: LineState[]): number {
+  if (!states.includes('receiving')) return bestPriority;
+  const free = lines.filter((_, index) => states[index] === 'receiving');
+  return Math.min(...free.map((line) => line.priority));
 }
 
 export function assess(bid: Bid, usage: Usage, nowMs: number): Assessment {
@@ -50,7 +51,12 @@ export function assess(bid: Bid, usage: Usage, nowMs: number): Assessment {
       availableCents: availableCents(usage.wallet(bid.workspaceId)),
     }),
     lastInLine: usage.streak(bid.id).penaltyUntilMs > nowMs,
-    priority: bestPriority(bid.lines, lineStates),
+    priority: priorityNow(bid, lineStates),
     rankCents: bid.rankCents,
   };
+}
+
+/** What to tell a bid that does not get a call from one of its regions. */
+export function skipReason({ blocker, lastInLine }: Assessment): SkipReason {
+  return blocker ?? (lastInLine ? 'last_in_line' : 'outranked');
 }

@@ -1,8 +1,8 @@
 import { isInside } from '@ppc/core/rules/geo';
 import { compareRanks, drawByWeight } from '@ppc/core/rules/ranking';
 import type { BidOutcome, CallRow, Decision } from '../db/schema/calls';
-import { assess, type Assessment } from './assess';
-import type { Bid, Line } from './market';
+import { assess, skipReason, type Assessment } from './assess';
+import { bestRank, type Bid, type Line } from './market';
 import type { Usage } from './usage';
 
 const ATTEMPTS_PER_BUYER = 2;
@@ -13,11 +13,12 @@ export interface Entrant extends Assessment {
 }
 
 export interface Auction {
+  /** The bids from the first, as far as any could have won. */
   entrants: Entrant[];
   sale?: { entrant: Entrant; line: Line };
 }
 
-interface Lot {
+export interface Lot {
   region: string | null;
   /** The call's failed attempts. */
   earlier: CallRow[];
@@ -26,13 +27,16 @@ interface Lot {
 
 function enter(bid: Bid, usage: Usage, { region, earlier, nowMs }: Lot): Entrant {
   const tried = earlier.filter((call) => call.bidId === bid.id).map((call) => call.destinationId);
-  const lines = tried.length && bid.lines.filter((line) => !tried.includes(line.destination.id));
-  const entrant = assess(lines ? { ...bid, lines } : bid, usage, nowMs) as Entrant;
-  if (!isInside(bid.geo, region)) entrant.outcome = 'outside_geo';
-  else if (tried.length >= ATTEMPTS_PER_BUYER || (lines && lines.length === 0)) {
-    entrant.outcome = 'already_tried';
-  } else entrant.outcome = entrant.blocker ?? (entrant.lastInLine ? 'last_in_line' : 'outranked');
-  return entrant;
+  const isUntried = (line: Line): boolean =>
+    tried.length < ATTEMPTS_PER_BUYER && !tried.includes(line.destination.id);
+  const remaining = tried.length === 0 ? bid : { ...bid, lines: bid.lines.filter(isUntried) };
+
+  const assessment = assess(remaining, usage, nowMs);
+  const isSpent = tried.length > 0 && remaining.lines.length === 0;
+  const outcome: BidOutcome = isSpent ? 'already_tried' : skipReason(assessment);
+  return Object.assign(assessment, {
+    outcome: isInside(bid.geo, region) ? outcome : 'outside_geo',
+  });
 }
 
 const canWin = ({ outcome }: Entrant): boolean =>
@@ -46,11 +50,16 @@ function bestLines({ bid, lineStates, priority }: Entrant): Line[] {
 
 /** Picks the destination to ring. A tie draws the buyer first, so extra destinations win nothing. */
 export function runAuction(bids: Bid[], usage: Usage, lot: Lot, random: () => number): Auction {
-  const entrants = bids.map((bid) => enter(bid, usage, lot));
+  const entrants: Entrant[] = [];
   let tied: Entrant[] = [];
-  for (const entrant of entrants) {
+  for (const bid of bids) {
+    const [leader] = tied;
+    const isDecided = leader && compareRanks(leader, bestRank(bid)) < 0;
+    if (isDecided && entrants.length >= LEADERS_RECORDED) break;
+    const entrant = enter(bid, usage, lot);
+    entrants.push(entrant);
     if (!canWin(entrant)) continue;
-    const order = tied[0] ? compareRanks(entrant, tied[0]) : -1;
+    const order = leader ? compareRanks(entrant, leader) : -1;
     if (order < 0) tied = [entrant];
     else if (order === 0) tied.push(entrant);
   }
@@ -64,18 +73,9 @@ export function runAuction(bids: Bid[], usage: Usage, lot: Lot, random: () => nu
   return { entrants, sale: { entrant, line } };
 }
 
-/** The leading bids and the winner. A penalty is left out of the order, so that it shows. */
-export function recordDecision({ entrants, sale }: Auction): Decision {
-  const leaders: Entrant[] = [];
-  for (const entrant of entrants) {
-    const isAhead = (other: Entrant): boolean =>
-      (entrant.priority - other.priority || other.rankCents - entrant.rankCents) < 0;
-    const last = leaders[LEADERS_RECORDED - 1];
-    if (last && !isAhead(last)) continue;
-    const place = leaders.findIndex(isAhead);
-    leaders.splice(place < 0 ? leaders.length : place, 0, entrant);
-    if (last) leaders.pop();
-  }
-  if (sale && !leaders.includes(sale.entrant)) leaders.splice(-1, 1, sale.entrant);
-  return leaders.map(({ bid, rankCents, outcome }) => [bid.id, rankCents, outcome]);
+/** The leading bids, and the winner even if it was not one of them. */
+export function recordDecision({ entrants }: Auction): Decision {
+  return entrants
+    .filter(({ outcome }, place) => place < LEADERS_RECORDED || outcome === 'won')
+    .map(({ bid, rankCents, outcome }) => [bid.id, rankCents, outcome]);
 }

@@ -3,8 +3,8 @@ import { extendStreak, type Conduct } from '@ppc/core/rules/streaks';
 import type { CallRow } from '../db/schema/calls';
 import { Journal } from '../ledger/journal';
 import type { BookChanges } from '../ledger/write';
-import type { Entrant } from './auction';
 import type { Market } from './market';
+import { BatchSkips } from './skips';
 import type { Usage } from './usage';
 
 /** The attempts of each call, oldest first, by the switch's id for it. */
@@ -15,8 +15,7 @@ export class Batch {
   readonly journal = new Journal();
   /** Every call that was added or changed. */
   readonly calls = new Set<CallRow>();
-  /** The bids that stood for each new call. */
-  readonly fields: Entrant[][] = [];
+  readonly skips = new BatchSkips();
   private readonly added = new Set<CallRow>();
   private readonly flagged = new Set<CallRow>();
   private readonly streakBidIds = new Set<string>();

@@ -51,7 +51,7 @@ export function createEngine(options: EngineOptions): Engine {
     const { batch, results } = await writer.write(commands);
     // The batch is committed, so nothing after this may fail it.
     try {
-      for (const entrants of batch.fields) skips.count(entrants);
+      batch.skips.addTo(skips);
       onCallsChanged(
         [...batch.calls].map(({ id, buyerWorkspaceId }) => ({ id, buyerWorkspaceId })),
       );

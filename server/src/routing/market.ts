@@ -1,6 +1,12 @@
 import { effectiveMinimumCents, type BidTerms } from '@ppc/core/rules/blockers';
 import { effectiveBufferSec } from '@ppc/core/rules/qualification';
-import { DEFAULT_PRIORITY, DEFAULT_WEIGHT, rankValueCents } from '@ppc/core/rules/ranking';
+import {
+  compareRanks,
+  DEFAULT_PRIORITY,
+  DEFAULT_WEIGHT,
+  rankValueCents,
+  type Rank,
+} from '@ppc/core/rules/ranking';
 import { groupBy } from '../platform/maps';
 import type { Campaign, Destination, MarketRows } from './marketRows';
 
@@ -20,6 +26,8 @@ export interface Bid extends BidTerms {
   timeZone: string;
   geo: string[];
   rankCents: number;
+  /** The lowest priority number of its lines. */
+  bestPriority: number;
   partnerId: string | null;
   partnerMarginCents: number;
   lines: Line[];
@@ -38,8 +46,15 @@ export interface Market {
   campaigns: Map<string, Campaign>;
   offersByNumber: Map<string, Offer>;
   bids: Map<string, Bid>;
+  /** In the order that they would stand in if nothing held any back. */
   bidsByCampaign: Map<string, Bid[]>;
 }
+
+export const bestRank = ({ bestPriority, rankCents }: Bid): Rank => ({
+  lastInLine: false,
+  priority: bestPriority,
+  rankCents,
+});
 
 function toBid(row: MarketRows['bids'][number], campaign: Campaign, lines: Line[]): Bid {
   const bufferSec = effectiveBufferSec(campaign.bufferSec, row.bufferSecOverride);
@@ -60,6 +75,7 @@ function toBid(row: MarketRows['bids'][number], campaign: Campaign, lines: Line[
     maxBufferSec: campaign.maxBufferSec,
     dailyCap: row.dailyCap,
     rankCents: rankValueCents(row.amountCents, campaign.bufferSec, bufferSec),
+    bestPriority: lines.length ? Math.min(...lines.map((line) => line.priority)) : DEFAULT_PRIORITY,
     partnerId: row.partnerId,
     partnerMarginCents: minimumCents - campaign.minBidCents,
     lines,
@@ -87,6 +103,8 @@ export function buildMarket(rows: MarketRows): Market {
     const campaign = campaigns.get(row.campaignId);
     return campaign ? [toBid(row, campaign, lines)] : [];
   });
+
+  bids.sort((a, b) => compareRanks(bestRank(a), bestRank(b)));
 
   const offers = rows.offers.map((row): [string, Offer] => {
     const mayPublish = !row.publisherWorkspaceId || row.publisherStatus === 'approved';

@@ -40,10 +40,11 @@ export class BatchQueue<Command> {
   }
 
   private async drain(): Promise<void> {
+    // Requests that have already arrived join in. No timer delays a lone one.
+    await afterPendingIo();
     while (this.waiting.length > 0) {
-      // Requests that have already arrived join in. No timer delays a lone one.
-      await afterPendingIo();
-      await this.settle(this.takeBatch());
+      // The embedded database would otherwise run batch after batch without letting I/O in.
+      await Promise.all([this.settle(this.takeBatch()), afterPendingIo()]);
     }
     this.draining = undefined;
   }
@@ -64,10 +65,13 @@ export class BatchQueue<Command> {
   private async settle(requests: Request<Command>[]): Promise<void> {
     try {
       const results = await this.run(requests.flatMap((request) => request.commands));
-      let next = 0;
-      for (const { commands, resolve } of requests) {
-        resolve(results.slice(next, (next += commands.length)));
-      }
+      // The next batch leaves first, so that the database works while these replies are sent.
+      setImmediate(() => {
+        let next = 0;
+        for (const { commands, resolve } of requests) {
+          resolve(results.slice(next, (next += commands.length)));
+        }
+      });
     } catch (error) {
       if (requests.length === 1 || isDatabaseOutage(error as Error)) {
         return requests.forEach((request) => request.reject(error));

@@ -64,9 +64,10 @@ function offer(
   if (!isInside(campaign.geo, call.callerRegion)) return 'outside_geo';
 
   const lot = { region: call.callerRegion, earlier, nowMs: call.startedAtMs };
-  const auction = runAuction(market.bidsByCampaign.get(campaign.id) ?? [], usage, lot, random);
+  const bids = market.bidsByCampaign.get(campaign.id) ?? [];
+  const auction = runAuction(bids, usage, lot, random);
   call.decision = recordDecision(auction);
-  if (earlier.length === 0) batch.fields.push(auction.entrants);
+  if (earlier.length === 0) batch.skips.count(bids, auction.entrants, usage, lot);
   if (!auction.sale) return 'no_buyer';
   call.record = campaign.record;
   sell(batch, call, auction.sale);

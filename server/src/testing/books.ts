@@ -25,6 +25,10 @@ export function booksOf({ db, clock }) {
         .execute(),
     standing: async ({ id, workspaceId }) =>
       (await readStandings(db, { workspaceId }, clock.nowMs())).get(id),
+    async skips({ id }) {
+      const rows = await db.selectFrom('bidSkips').selectAll().where('bidId', '=', id).execute();
+      return Object.fromEntries(rows.map(({ reason, calls }) => [reason, calls]));
+    },
     edit: (table, { id }, columns) =>
       db.updateTable(table).set(columns).where('id', '=', id).execute(),
   };
