@@ -19,7 +19,8 @@ interface Props {
 
 export function IconButton(props: Props): ReactNode {
   const { icon, label, onPress, count, active, disabled, variant = 'square' } = props;
-  const { size = space.target, color = active || variant === 'navy' ? 'white' : 'primary' } = props;
+  const size = props.size ?? space.target;
+  const color = props.color ?? (active || variant === 'navy' ? 'white' : 'primary');
   return (
     <Touchable
       aria-label={count ? `${label}, ${count}` : label}

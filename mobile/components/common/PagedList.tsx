@@ -30,7 +30,17 @@ export function idOf(item: unknown): string {
 }
 
 export function PagedList<Item>(props: PagedListProps<Item>): ReactNode {
-  const { query, renderItem, empty, header, lead, keyOf = idOf, gap = 10 } = props;
+  const {
+    query,
+    renderItem,
+    empty,
+    header,
+    lead,
+    listRef,
+    listProps,
+    keyOf = idOf,
+    gap = 10,
+  } = props;
   const wide = useIsWide();
   const pull = useRefresh();
   const columns = props.grid && wide ? 2 : 1;
@@ -41,7 +51,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactNode {
   return (
     <FlashList
       key={columns}
-      ref={props.listRef}
+      ref={listRef}
       data={query.items}
       numColumns={columns}
       keyExtractor={(item) => keyOf(item)}
@@ -67,7 +77,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactNode {
       contentContainerStyle={{ paddingHorizontal: gutter - inset, paddingBottom: gutter }}
       tabIndex={0}
       {...pull}
-      {...props.listProps}
+      {...listProps}
     />
   );
 }
