@@ -67,7 +67,7 @@ export const bidsEndpoints = {
     body: z.object({
       amount: amount(0, MAX_BID_CENTS),
       dailyCap: wholeNumber(1, MAX_DAILY_CAP),
-      bufferSecOverride: z.number('Enter a whole number of seconds.').nullish(),
+      bufferSecOverride: z.number('Enter a whole number of seconds.').nullable().default(null),
       geo: regionList.nullish(),
       destinationIds: z
         .array(id, 'Choose from your destinations.')

@@ -24,11 +24,9 @@ const listedCampaignSchema = campaignSchema.extend({ callsPerDay: z.int() });
 export type ListedCampaign = z.output<typeof listedCampaignSchema>;
 
 const talkTimesSchema = z.object({
-  /** `counts[n]` is the calls that lasted from `n × stepSec`; the last has no upper end. */
   stepSec: z.int(),
   counts: z.array(z.int()),
 });
-export type TalkTimes = z.output<typeof talkTimesSchema>;
 
 const insightsSchema = z.object({
   notReceivedToday: z.array(z.object({ reason: z.enum(SKIP_REASONS), calls: z.int() })),

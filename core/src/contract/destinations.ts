@@ -5,6 +5,7 @@ import { id, idParams, instant, name, page, pageQuery, text, wholeNumber } from 
 
 export const MAX_DESTINATIONS = 200;
 export const DEFAULT_CONCURRENCY_CAP = 10;
+export const MAX_CONCURRENCY_CAP = 1000;
 
 const HOURS_FORMAT = 'Give each day, mon to sun, a start and an end such as 09:00 and 17:00.';
 const timeOfDay = z.string(HOURS_FORMAT).regex(/^([01]\d|2[0-3]):[0-5]\d$/, HOURS_FORMAT);
@@ -33,7 +34,7 @@ const destinationInput = z.object({
   target: text(200).min(1, 'Enter a phone number or a SIP address.'),
   hours: weeklyHours.nullish(),
   enabled: z.boolean('Choose on or off.').optional(),
-  concurrencyCap: wholeNumber(1, 1000).optional(),
+  concurrencyCap: wholeNumber(1, MAX_CONCURRENCY_CAP).optional(),
 });
 
 export type DestinationInput = z.output<typeof destinationInput>;

@@ -36,7 +36,7 @@ export const bidsHandlers: Handlers<typeof bidsEndpoints> = {
         .executeTakeFirst();
       const next = {
         amount: body.amount,
-        bufferSecOverride: body.bufferSecOverride ?? null,
+        bufferSecOverride: body.bufferSecOverride,
         dailyCap: body.dailyCap,
         geo: body.geo ?? [],
         destinationIds: [...new Set(body.destinationIds)],

@@ -1,4 +1,4 @@
-import type { Campaign, ListedCampaign, TalkTimes } from '@ppc/core/contract/campaigns';
+import type { Campaign, CampaignInsights, ListedCampaign } from '@ppc/core/contract/campaigns';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { TALK_STEP_SEC } from '../../ledger/rollups';
@@ -33,7 +33,7 @@ export async function withCallsPerDay(
 export async function readTalkTimes(
   { db, clock }: Context,
   campaign: Campaign,
-): Promise<TalkTimes | null> {
+): Promise<CampaignInsights['talkTimes']> {
   const rows = await db
     .selectFrom('talkTimes')
     .select((eb) => ['fromSec', eb.fn.sum<number>('calls').as('calls')])

@@ -1,0 +1,1 @@
+export { ReceivingScreen as default } from '@/components/destinations/ReceivingScreen';
