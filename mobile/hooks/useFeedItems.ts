@@ -1,4 +1,11 @@
-import { asItem, byFolder, byPeriod, isByTime, type FeedItem, type FeedView } from '@/lib/calls/sections';
+import {
+  asItem,
+  byFolder,
+  byPeriod,
+  isByTime,
+  type FeedItem,
+  type FeedView,
+} from '@/lib/calls/sections';
 import type { LiveFeed } from './useCallFeed';
 import { useCallGroups } from './useCallGroups';
 import type { ListSource } from './usePagedQuery';

@@ -50,7 +50,8 @@ export async function syncFeed(filter: CallFilter, isHeld: () => boolean): Promi
 
 /** Adds the next page at one end of the window. */
 export async function extendFeed(filter: CallFilter, at: FeedEnd): Promise<void> {
-  const edgeOf = (feed?: CallFeed): string | undefined => feed?.calls.at(at === 'older' ? -1 : 0)?.id;
+  const edgeOf = (feed?: CallFeed): string | undefined =>
+    feed?.calls.at(at === 'older' ? -1 : 0)?.id;
   // A step of its own: the list only holds its place when its length changes.
   changeFeed(filter, (feed) => makeRoom(feed, at));
   const before = cached(filter);

@@ -102,7 +102,9 @@ const callSummarySchema = z.object({
   /** Set when the balance will not cover three days at the recent pace. */
   lowFunds: z.object({ dailySpend: money }).nullable(),
   /** Set when no bid can get a call. */
-  notReceiving: z.object({ reason: z.enum([...BLOCKERS, 'no_bids']), campaignId: id.nullable() }).nullable(),
+  notReceiving: z
+    .object({ reason: z.enum([...BLOCKERS, 'no_bids']), campaignId: id.nullable() })
+    .nullable(),
 });
 export type CallSummary = z.output<typeof callSummarySchema>;
 
@@ -112,7 +114,11 @@ export const callsEndpoints = {
     path: '/calls',
     summary: "The workspace's calls. newerThan and olderThan give the page beside one call",
     access: 'calls.read',
-    query: pageQuery.extend({ ...callFilter.shape, newerThan: id.optional(), olderThan: id.optional() }),
+    query: pageQuery.extend({
+      ...callFilter.shape,
+      newerThan: id.optional(),
+      olderThan: id.optional(),
+    }),
     output: page(callSchema),
   }),
   listCallChanges: endpoint({
@@ -120,7 +126,9 @@ export const callsEndpoints = {
     path: '/calls/changes',
     summary: 'The calls that changed since an earlier seq, which is read before the list itself',
     access: 'calls.read',
-    query: z.object({ since: z.coerce.number<number>().pipe(wholeNumber(0, Number.MAX_SAFE_INTEGER)).optional() }),
+    query: z.object({
+      since: z.coerce.number<number>().pipe(wholeNumber(0, Number.MAX_SAFE_INTEGER)).optional(),
+    }),
     output: z.object({
       /** Null without `since`, or when too much has changed: read the list afresh. */
       items: z.array(callSchema).nullable(),

@@ -41,7 +41,11 @@ function CallDetail({ call }: { call: Call }): ReactNode {
             icon="repeat"
             title="Repeat caller"
             message="You paid for this caller in the 30 days before."
-            action={{ label: 'See call', worksOffline: true, onPress: () => openCall(repeatOfCallId) }}
+            action={{
+              label: 'See call',
+              worksOffline: true,
+              onPress: () => openCall(repeatOfCallId),
+            }}
           />
         )}
         {mayListen && call.state === 'completed' && (

@@ -15,7 +15,9 @@ export function CallFacts({ call }: { call: Call }): ReactNode {
       <DetailRow label="Area" value={areaOf(call)} />
       <DetailRow label="Campaign" value={call.campaignName} />
       <DetailRow label="Destination" value={call.destinationName} />
-      {!isInFlight(call) && <DetailRow label="Talk time" value={formatDuration(call.durationSec)} />}
+      {!isInFlight(call) && (
+        <DetailRow label="Talk time" value={formatDuration(call.durationSec)} />
+      )}
       <DetailRow label="Bid at the time" value={money(call.bidAmount)} />
       <DetailRow label="Buffer at the time" value={`${call.bufferSec} s`} />
       {call.qualityFlag && <DetailRow label="Quality" value="Flagged for an admin to check" />}

@@ -48,7 +48,12 @@ export function FeedControls(props: Props): ReactNode {
           />
         </Row>
         <Row gap={4}>
-          <IconButton icon="search-outline" label="Search" active={searching} onPress={toggleSearch} />
+          <IconButton
+            icon="search-outline"
+            label="Search"
+            active={searching}
+            onPress={toggleSearch}
+          />
           <IconButton icon="layers-outline" label="Grouping" onPress={() => setSheet('grouping')} />
           <IconButton
             icon="options-outline"
@@ -58,7 +63,9 @@ export function FeedControls(props: Props): ReactNode {
           />
         </Row>
       </Row>
-      {searching && <SearchField autoFocus label="Caller number" value={search} onChange={onSearch} />}
+      {searching && (
+        <SearchField autoFocus label="Caller number" value={search} onChange={onSearch} />
+      )}
       {/^\D*[a-z]\D*$/i.test(search) && (
         <Text variant="caption" color="red">
           Search by the digits of a phone number.

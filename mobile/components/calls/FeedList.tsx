@@ -98,7 +98,11 @@ export function FeedList({ view, paused, header, empty, onOpenFolder }: Props): 
           onStartReachedThreshold: 2,
           maintainVisibleContentPosition: { disabled: !reading && !feed.query.data?.hasNewer },
           ListFooterComponent: feed.paging.failed ? (
-            <Button variant="link" label="Couldn't load more. Retry" onPress={() => feed.loadMore('older')} />
+            <Button
+              variant="link"
+              label="Couldn't load more. Retry"
+              onPress={() => feed.loadMore('older')}
+            />
           ) : feed.paging.pending ? (
             <Spinner />
           ) : null,

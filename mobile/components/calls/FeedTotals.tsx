@@ -16,7 +16,10 @@ export function FeedTotals(props: { choices: CallChoices; filter: CallFilter }):
   const { choices, filter } = props;
   const { money } = useFormat();
   const { data } = useCallGroups(filter, 'campaign');
-  const csv = useApiMutation('exportCalls', { refreshes: [], onSuccess: ({ url }) => openUrl(url) });
+  const csv = useApiMutation('exportCalls', {
+    refreshes: [],
+    onSuccess: ({ url }) => openUrl(url),
+  });
 
   const sumOf = (measure: 'calls' | 'charge'): number =>
     data?.groups.reduce((sum, group) => sum + group[measure], 0) ?? 0;

@@ -37,11 +37,24 @@ export function FilterSheet({ choices, today, onChoose, onClose }: Props): React
       onClose={onClose}
       action={{ label: 'Show calls', onPress: apply, worksOffline: true }}
     >
-      <Choice label="Date" options={PERIODS} value={draft.period} onChange={(period) => change({ period })} />
+      <Choice
+        label="Date"
+        options={PERIODS}
+        value={draft.period}
+        onChange={(period) => change({ period })}
+      />
       {draft.period === 'range' && (
         <>
-          <DateInput label="From" value={range.from} onChange={(from) => change({ range: { ...range, from } })} />
-          <DateInput label="To" value={range.to} onChange={(to) => change({ range: { ...range, to } })} />
+          <DateInput
+            label="From"
+            value={range.from}
+            onChange={(from) => change({ range: { ...range, from } })}
+          />
+          <DateInput
+            label="To"
+            value={range.to}
+            onChange={(to) => change({ range: { ...range, to } })}
+          />
         </>
       )}
       <Select
@@ -52,9 +65,16 @@ export function FilterSheet({ choices, today, onChoose, onClose }: Props): React
         ]}
         value={draft.campaign?.id ?? ''}
         placeholder={draft.campaign?.name}
-        onChange={(chosen) => change({ campaign: campaigns.find(({ id }) => id === chosen) ?? null })}
+        onChange={(chosen) =>
+          change({ campaign: campaigns.find(({ id }) => id === chosen) ?? null })
+        }
       />
-      <Choice label="Result" options={OUTCOMES} value={draft.outcome} onChange={(outcome) => change({ outcome })} />
+      <Choice
+        label="Result"
+        options={OUTCOMES}
+        value={draft.outcome}
+        onChange={(outcome) => change({ outcome })}
+      />
       <Button
         worksOffline
         variant="link"

@@ -31,7 +31,9 @@ export function DisputeCard({ call }: { call: Call }): ReactNode {
         <Stack grow gap={0}>
           <Text variant="title">Something wrong?</Text>
           <Text variant="caption">
-            {refusal ? `The time to dispute ended ${deadline}` : `You can dispute until ${deadline}`}
+            {refusal
+              ? `The time to dispute ended ${deadline}`
+              : `You can dispute until ${deadline}`}
           </Text>
         </Stack>
         {!refusal && (

@@ -10,7 +10,9 @@ export function DisputeStory({ dispute }: { dispute: Dispute }): ReactNode {
     <Stack gap={2}>
       <Text variant="label">{REASON_LABELS[dispute.reason]}</Text>
       {dispute.note ? <Text>“{dispute.note}”</Text> : null}
-      {dispute.decisionNote ? <Text color="muted">Admin’s note: {dispute.decisionNote}</Text> : null}
+      {dispute.decisionNote ? (
+        <Text color="muted">Admin’s note: {dispute.decisionNote}</Text>
+      ) : null}
     </Stack>
   );
 }

@@ -21,7 +21,9 @@ export function RecordingPlayer(props: Props): ReactNode {
   const online = useOnline();
   if (!props.hasRecording) return <Text color="muted">{NOT_AVAILABLE}</Text>;
   if (!online) return <Text color="muted">The recording needs a connection.</Text>;
-  return <Attempt key={`${props.callId} ${tries}`} {...props} onRetry={() => setTries(tries + 1)} />;
+  return (
+    <Attempt key={`${props.callId} ${tries}`} {...props} onRetry={() => setTries(tries + 1)} />
+  );
 }
 
 function Attempt({ onRetry, ...call }: Props & { onRetry: () => void }): ReactNode {

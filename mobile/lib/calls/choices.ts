@@ -57,7 +57,9 @@ export function filterOf(choices: CallChoices, search: string, today: string): C
 }
 
 /** The filter as a request carries it. */
-export function queryOf(filter: CallFilter): Omit<CallFilter, 'qualified'> & { qualified?: string } {
+export function queryOf(
+  filter: CallFilter,
+): Omit<CallFilter, 'qualified'> & { qualified?: string } {
   return { ...filter, qualified: filter.qualified?.toString() };
 }
 

@@ -22,7 +22,8 @@ export interface CallFeed {
 
 export type FeedEnd = 'older' | 'newer';
 
-const newestFirst = (a: Call, b: Call): number => b.startedAt - a.startedAt || (a.id < b.id ? 1 : -1);
+const newestFirst = (a: Call, b: Call): number =>
+  b.startedAt - a.startedAt || (a.id < b.id ? 1 : -1);
 
 function matches(call: Call, filter: CallFilter): boolean {
   const date = call.localTime.slice(0, 10);

@@ -29,7 +29,11 @@ export function timelineOf(call: Call): Moment[] {
     [`Reached the ${call.bufferSec} s buffer`, 'green', qualifiedAt],
     [call.endReason ? ENDINGS[call.endReason] : 'Ended', 'grey', call.endedAt],
     ['You disputed it', 'amber', dispute?.createdAt],
-    [accepted ? 'Charge credited' : 'Charge upheld', accepted ? 'green' : 'red', dispute?.decidedAt],
+    [
+      accepted ? 'Charge credited' : 'Charge upheld',
+      accepted ? 'green' : 'red',
+      dispute?.decidedAt,
+    ],
   ];
   return moments.flatMap(([label, tone, atMs]) => (atMs ? [{ label, tone, atMs }] : []));
 }

@@ -13,7 +13,6 @@ const SCAN_DAYS = 31;
 const FIRST_DAY = '1970-01-01';
 const LAST_DAY = '2999-12-31';
 
-
 /** A filter, worked out for one buyer. The list, its totals and its export all read through it. */
 export interface Scope extends Omit<CallFilter, 'from' | 'to' | 'search'> {
   buyer: Buyer;

@@ -35,7 +35,10 @@ export const disputesHandlers: Handlers<typeof disputesEndpoints> = {
   },
 
   listDisputes({ db }, { caller, query }) {
-    const own = db.selectFrom('disputes').selectAll().where('workspaceId', '=', caller.workspace.id);
+    const own = db
+      .selectFrom('disputes')
+      .selectAll()
+      .where('workspaceId', '=', caller.workspace.id);
     const disputes = query.status ? own.where('status', '=', query.status) : own;
     return readPage(disputes, 'disputes.createdAtMs', query, presentDispute);
   },
