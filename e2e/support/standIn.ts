@@ -4,13 +4,16 @@ import type { Server } from '../../server/src/testing/system/server';
 
 export interface StandIn {
   url: string;
+  server: Server;
   /** Signs in with one of the logins that the sign-in screen offers, in its first workspace. */
   as(label: string | RegExp): Promise<Actor>;
 }
 
-export function standInOf({ url }: Server): StandIn {
+export function standInOf(server: Server): StandIn {
+  const { url } = server;
   return {
     url,
+    server,
     async as(label) {
       const actor = new Actor(url);
       const { standIn } = await actor.call('getInstallation');

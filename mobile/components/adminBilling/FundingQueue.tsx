@@ -10,6 +10,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { confirm } from '@/lib/feedback';
 import { fundingColumns } from '../wallet/fundingColumns';
+import { WALLET_POLLING } from '../wallet/polling';
 import { ConfirmFundingSheet } from './ConfirmFundingSheet';
 
 const FILTERS = [
@@ -21,7 +22,7 @@ const FILTERS = [
 export function FundingQueue(): ReactNode {
   const [status, setStatus] = useState<FundingStatus>('pending');
   const [confirming, setConfirming] = useState<AdminFunding | null>(null);
-  const fundings = usePagedQuery('listAdminFundings', { query: { status } });
+  const fundings = usePagedQuery('listAdminFundings', { query: { status } }, WALLET_POLLING);
   const decide = useApiMutation('decideFunding', { success: 'Funding declined' });
   const format = useFormat();
 

@@ -7,11 +7,11 @@ import { useApiForm, useFormValues } from '@/hooks/useApiForm';
 import { useWorkspace } from '@/hooks/useWorkspace';
 
 const SUGGESTED_COLORS = [
-  { value: '#151D4F', label: 'Navy' },
-  { value: '#115E59', label: 'Teal' },
-  { value: '#14532D', label: 'Green' },
-  { value: '#581C87', label: 'Purple' },
-  { value: '#7F1D1D', label: 'Red' },
+  { value: '#2563EB', label: 'Blue' },
+  { value: '#0F766E', label: 'Teal' },
+  { value: '#15803D', label: 'Green' },
+  { value: '#7C3AED', label: 'Purple' },
+  { value: '#DC2626', label: 'Red' },
 ];
 
 export function BrandSheet({ onClose }: { onClose: () => void }): ReactNode {
@@ -26,7 +26,7 @@ export function BrandSheet({ onClose }: { onClose: () => void }): ReactNode {
     <FormSheet form={form} title="Your brand" submitLabel="Save brand" onClose={onClose}>
       <Text>Your customers see this name and colour in their header and on their invoices.</Text>
       <TextField form={form} name="name" label="Brand name" />
-      <TextField form={form} name="color" kind="verbatim" label="Colour" placeholder="#115E59" />
+      <TextField form={form} name="color" kind="verbatim" label="Colour" placeholder="#0F766E" />
       <ChipGroup
         label="Suggestions"
         options={SUGGESTED_COLORS}

@@ -5,6 +5,7 @@ import { QueryState } from '@/components/common/QueryState';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useCan } from '@/hooks/useCan';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsWide } from '@/hooks/useIsWide';
 import { PendingTransfers } from './PendingTransfers';
 import { WALLET_POLLING } from './polling';
 
@@ -12,6 +13,8 @@ export function BalanceCard({ onAddFunds }: { onAddFunds: () => void }): ReactNo
   const wallet = useApiQuery('getWallet', {}, WALLET_POLLING);
   const canFund = useCan('wallet.fund');
   const { money } = useFormat();
+  const wide = useIsWide();
+  const addFunds = <Button label="Add funds" icon="add" disabled={!canFund} onPress={onAddFunds} />;
   return (
     <QueryState query={wallet}>
       {({ balance, held }) => (
@@ -19,12 +22,13 @@ export function BalanceCard({ onAddFunds }: { onAddFunds: () => void }): ReactNo
           <HeroCard
             label="Balance"
             value={money(balance)}
+            aside={wide && addFunds}
             figures={[
               { label: 'Held for calls in progress', value: money(held) },
               { label: 'Available', value: money(balance - held) },
             ]}
           />
-          <Button label="Add funds" icon="add" disabled={!canFund} onPress={onAddFunds} />
+          {!wide && addFunds}
           <PendingTransfers />
         </>
       )}
