@@ -8,9 +8,10 @@ export interface Outcome {
   icon: IconName;
 }
 
-export const isInFlight = ({ state }: Call): boolean => state === 'ringing' || state === 'live';
+export const isInFlight = ({ state }: Pick<Call, 'state'>): boolean =>
+  state === 'ringing' || state === 'live';
 
-export function outcomeOf({ state, qualified }: Call): Outcome {
+export function outcomeOf({ state, qualified }: Pick<Call, 'state' | 'qualified'>): Outcome {
   if (state === 'ringing') return { label: 'Ringing', tone: 'violet', icon: 'call-outline' };
   if (state === 'live') return { label: 'Live', tone: 'blue', icon: 'call' };
   if (state === 'missed') return { label: 'Missed', tone: 'red', icon: 'close-circle-outline' };

@@ -4,6 +4,7 @@ import {
   type Grouping,
   type TimeGrouping,
 } from '@ppc/core/contract/calls';
+import { regionName } from '@ppc/core/rules/regions';
 import type { Page, PageQuery } from '../../db/paging';
 import type { Db } from '../../db/tables';
 import { totalsBetween } from '../../ledger/totals';
@@ -43,7 +44,9 @@ async function tallyCampaigns(db: Db, scope: Scope): Promise<Tally[]> {
 }
 
 async function namesOf(db: Db, folder: Folder, keys: string[]): Promise<Map<string, string>> {
-  if (folder === 'region' || keys.length === 0) return new Map([[UNKNOWN_REGION, 'Unknown']]);
+  if (folder === 'region' || keys.length === 0) {
+    return new Map(keys.map((key) => [key, key === UNKNOWN_REGION ? 'Unknown' : regionName(key)]));
+  }
   const table = folder === 'campaign' ? 'campaigns' : 'destinations';
   const rows = await db.selectFrom(table).select(['id', 'name']).where('id', 'in', keys).execute();
   return new Map(rows.map(({ id, name }) => [id, name]));
