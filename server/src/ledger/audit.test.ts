@@ -29,6 +29,7 @@ const DAMAGE = [
   'delete from bids',
   'update bid_days set charged_calls = 0',
   'update call_totals set payout_cents = 1 where span_ms = 900000',
+  'update market_totals set unsold = 1',
   'delete from statement_lines',
   'update talk_times set from_sec = from_sec + 5',
 ];

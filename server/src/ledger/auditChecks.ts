@@ -1,4 +1,4 @@
-import { DAY_MS } from '../platform/localTime';
+import { DAY_MS, QUARTER_HOUR_MS } from '../platform/localTime';
 import { LAST_TALK_STEP_SEC, TALK_STEP_SEC } from './rollups';
 import { SPANS_MS } from './totals';
 
@@ -98,6 +98,14 @@ export const AUDIT_CHECKS: Record<string, string> = {
      select span, created_at_ms / span * span, workspace_id, campaign_id, publisher_workspace_id,
        0, 0, 0, 0, 0, 0, 0, 0, charged, credited, payout, margin
      from ${postings}, ${spans}`,
+  ),
+
+  "The marketplace's total differs from its buyers'": differences(
+    'market_totals',
+    'bucket_ms',
+    'calls, qualified, unsold, revenue_cents',
+    `select bucket_ms, calls, qualified, unsold, revenue_cents from call_totals
+     where span_ms = ${QUARTER_HOUR_MS}`,
   ),
 
   'A monthly statement differs from its entries': differences(

@@ -78,13 +78,14 @@ export class Journal {
   }
 
   changes(): BookChanges {
-    const { callTotals, statementLines, talkTimes, bidDays } = this.rollups;
+    const { callTotals, marketTotals, statementLines, talkTimes, bidDays } = this.rollups;
     return {
       wallets: [...this.changedCallIds].map(([wallet, ids]) => ({ ...wallet, callIds: [...ids] })),
       walletEntries: this.entries,
       holds: [...this.holds.values()],
       released: this.released,
       callTotals,
+      marketTotals,
       statementLines: [...statementLines.values()],
       talkTimes: [...talkTimes.values()],
       bidDays: [...bidDays.values()],

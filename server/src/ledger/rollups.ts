@@ -1,7 +1,7 @@
 import type { CallRow } from '../db/schema/calls';
 import type { CallMeasures, WalletEntryRow } from '../db/schema/ledger';
 import type { Tables } from '../db/tables';
-import { DAY_MS, floorTo } from '../platform/localTime';
+import { DAY_MS, floorTo, QUARTER_HOUR_MS } from '../platform/localTime';
 import { getOrAdd } from '../platform/maps';
 import { SPANS_MS } from './totals';
 
@@ -103,6 +103,19 @@ export class Rollups {
 
   get callTotals(): Tables['callTotals'][] {
     return [...this.totalsByBuyer.values()].flat();
+  }
+
+  get marketTotals(): Tables['marketTotals'][] {
+    const quarters = new Map<number, Tables['marketTotals']>();
+    for (const row of this.callTotals.filter(({ spanMs }) => spanMs === QUARTER_HOUR_MS)) {
+      const blank = { bucketMs: row.bucketMs, calls: 0, qualified: 0, unsold: 0, revenueCents: 0 };
+      const quarter = getOrAdd(quarters, row.bucketMs, () => blank);
+      quarter.calls += row.calls;
+      quarter.qualified += row.qualified;
+      quarter.unsold += row.unsold;
+      quarter.revenueCents += row.revenueCents;
+    }
+    return [...quarters.values()];
   }
 
   /** A buyer has few rows in one batch, and searching them is quicker than building a key. */

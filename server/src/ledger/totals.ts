@@ -59,13 +59,14 @@ export function totalsByRange(
   );
   const column = (name: keyof (typeof stretches)[number]): number[] =>
     stretches.map((stretch) => stretch[name]);
+  // A plain = on the span would let the planner hash the join, and read the whole table.
   const rows = sql<RangedTables['callTotals']>`(
     select t.*, s.range_index
     from unnest(${column('index')}::integer[], ${column('spanMs')}::bigint[],
                 ${column('fromMs')}::bigint[], ${column('toMs')}::bigint[])
       as s(range_index, span_ms, from_ms, to_ms)
     join call_totals t
-      on t.span_ms = s.span_ms and t.bucket_ms >= s.from_ms and t.bucket_ms < s.to_ms)`;
+      on t.span_ms = any (array[s.span_ms]) and t.bucket_ms >= s.from_ms and t.bucket_ms < s.to_ms)`;
   return db.selectFrom(rows.as('callTotals')) as SelectQueryBuilder<
     RangedTables,
     'callTotals',

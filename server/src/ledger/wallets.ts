@@ -1,4 +1,4 @@
-import type { Db, Trx } from '../db/tables';
+import type { Db, Tables, Trx } from '../db/tables';
 
 export interface Wallet {
   workspaceId: string;
@@ -22,7 +22,7 @@ export const availableCents = (wallet: Wallet): number => wallet.balanceCents - 
  * Stops all routing and all other movement of money until the transaction ends. Take it before
  * any other lock, and keep the transaction short.
  */
-export function lockBooks(trx: Trx): Promise<{ revision: number; marketRevision: number }> {
+export function lockBooks(trx: Trx): Promise<Tables['books']> {
   return trx
     .selectFrom('books')
     .select(['revision', 'marketRevision'])

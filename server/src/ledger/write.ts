@@ -5,7 +5,8 @@ import { getOrAdd } from '../platform/maps';
 import type { Wallet } from './wallets';
 
 type Inserted = 'calls' | 'holds' | 'walletEntries' | 'bidStreaks';
-type Added = 'callTotals' | 'statementLines' | 'talkTimes' | 'bidDays' | 'bidSkips';
+type Added =
+  'callTotals' | 'marketTotals' | 'statementLines' | 'talkTimes' | 'bidDays' | 'bidSkips';
 
 /** The argument of the database's `write_books`. */
 export type BookChanges = { [Table in Inserted | Added]?: Tables[Table][] } & {

@@ -26,8 +26,31 @@ export async function refreshSnapshot(
   nowMs: number,
 ): Promise<Snapshot> {
   const firstDay = earliestDay(nowMs);
-  if (known?.revision === revision && known.usage.firstDay === firstDay) return known;
-  const market =
-    known?.marketRevision === marketRevision ? known.market : buildMarket(await readMarketRows(db));
+  const isSameMarket = known?.marketRevision === marketRevision;
+  if (isSameMarket && known.revision === revision && known.usage.firstDay === firstDay)
+    return known;
+  const market = isSameMarket ? known.market : buildMarket(await readMarketRows(db));
   return { revision, marketRevision, market, usage: await readUsage(db, firstDay) };
+}
+
+// One for the process. A market revision is random, so it never matches another database's, nor
+// one that was rolled back.
+let shared: Snapshot | undefined;
+
+/** The router lends its own snapshot to the screens, which then read nothing while calls flow. */
+export function shareSnapshot(snapshot: Snapshot): void {
+  shared = snapshot;
+}
+
+/** For showing, never for deciding: it may be ahead of what the caller's transaction sees. */
+export async function readSharedSnapshot(db: Db, nowMs: number): Promise<Snapshot> {
+  const seen = await db.selectFrom('books').selectAll().executeTakeFirstOrThrow();
+  if (
+    shared?.marketRevision === seen.marketRevision &&
+    shared.revision >= seen.revision &&
+    shared.usage.firstDay === earliestDay(nowMs)
+  ) {
+    return shared;
+  }
+  return (shared = await refreshSnapshot(db, shared, seen, nowMs));
 }

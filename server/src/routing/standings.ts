@@ -5,7 +5,7 @@ import type { Db } from '../db/tables';
 import { nextMidnightMs } from '../platform/localTime';
 import { getOrAdd } from '../platform/maps';
 import { assess, type Assessment } from './assess';
-import { refreshSnapshot, type Snapshot } from './snapshot';
+import { readSharedSnapshot } from './snapshot';
 import type { Usage } from './usage';
 
 export interface Standing {
@@ -25,9 +25,6 @@ export interface Standing {
   day: string;
   capResetsAtMs: number;
 }
-
-// Apart from the router's own, which holds changes that are not yet committed.
-const snapshots = new WeakMap<Db, Snapshot>();
 
 function toStanding(own: Assessment, field: Assessment[], usage: Usage, nowMs: number): Standing {
   const { bid, blocker, day } = own;
@@ -58,10 +55,7 @@ export async function readStandings(
   scope: { workspaceId: string } | { campaignId: string },
   nowMs: number,
 ): Promise<Map<string, Standing>> {
-  const revisions = await db.selectFrom('books').selectAll().executeTakeFirstOrThrow();
-  const snapshot = await refreshSnapshot(db, snapshots.get(db), revisions, nowMs);
-  snapshots.set(db, snapshot);
-  const { market, usage } = snapshot;
+  const { market, usage } = await readSharedSnapshot(db, nowMs);
 
   const fields = new Map<string, Assessment[]>();
   const assessField = (campaignId: string): Assessment[] =>

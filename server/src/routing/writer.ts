@@ -5,7 +5,7 @@ import { writeNextRevision } from '../ledger/write';
 import { groupBy } from '../platform/maps';
 import { Batch, type Attempts } from './batch';
 import { awaitsRealEnd, isInFlight } from './call';
-import { earliestDay, refreshSnapshot, type Snapshot } from './snapshot';
+import { earliestDay, refreshSnapshot, shareSnapshot, type Snapshot } from './snapshot';
 import { readCharges } from './usage';
 
 export interface Command<Result = unknown> {
@@ -91,6 +91,7 @@ export class Writer {
     const results = commands.map((command) => command.run(batch));
     if (!(await writeNextRevision(db, snapshot.revision, batch.changes()))) return undefined;
     snapshot.revision += 1;
+    shareSnapshot(snapshot);
     for (const { switchCallId } of commands) {
       if (!this.attempts.get(switchCallId)?.some(isInFlight)) this.attempts.delete(switchCallId);
     }

@@ -4,7 +4,7 @@ export const ledgerSql = `
 create table books (
   only_row boolean primary key default true check (only_row),
   revision bigint not null default 0,
-  market_revision bigint not null default 0
+  market_revision uuid not null default gen_random_uuid()
 );
 insert into books default values;
 
@@ -76,6 +76,14 @@ create table call_totals (
 create index on call_totals (span_ms, bucket_ms);
 create index on call_totals (campaign_id, span_ms, bucket_ms);
 
+create table market_totals (
+  bucket_ms bigint primary key,
+  calls integer not null,
+  qualified integer not null,
+  unsold integer not null,
+  revenue_cents bigint not null
+) with (fillfactor = 50);
+
 create table statement_lines (
   workspace_id uuid not null,
   period text not null,
@@ -135,7 +143,7 @@ export interface CallMeasures {
 
 export interface LedgerTables {
   /** One row: the lock of all money and routing, and how a process knows its cache is current. */
-  books: { revision: number; marketRevision: number };
+  books: { revision: number; marketRevision: string };
   /** A workspace with no row has an empty wallet. */
   wallets: {
     workspaceId: string;
@@ -165,6 +173,11 @@ export interface LedgerTables {
     campaignId: string | null;
     publisherWorkspaceId: string | null;
   };
+  /** The whole marketplace by the quarter of an hour, however many buyers it has. */
+  marketTotals: { bucketMs: number } & Pick<
+    CallMeasures,
+    'calls' | 'qualified' | 'unsold' | 'revenueCents'
+  >;
   statementLines: {
     workspaceId: string;
     period: string;

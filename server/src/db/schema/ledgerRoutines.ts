@@ -29,7 +29,7 @@ create trigger entries_are_final before update or delete on wallet_entries
 -- Whoever edits what routing depends on takes the books' lock and outdates every router's cache.
 create function market_changed() returns trigger language plpgsql as $$
 begin
-  update books set revision = revision + 1, market_revision = market_revision + 1;
+  update books set revision = revision + 1, market_revision = gen_random_uuid();
   return null;
 end $$;
 ${['campaigns', 'offers', 'bids', 'destinations', 'routing_rules', 'partner_prices'].map((table) => watch(table)).join('')}
@@ -91,6 +91,7 @@ begin
   end if;
   ${addTo('bid_days', 'bid_days_pkey', 'charged_calls spend_cents')}
   ${addTo('bid_skips', 'bid_skips_pkey', 'calls')}
+  ${addTo('market_totals', 'market_totals_pkey', 'calls qualified unsold revenue_cents')}
   ${addTo('talk_times', 'talk_times_pkey', 'calls')}
   ${addTo('statement_lines', 'statement_lines_key', 'charged_calls charge_cents credit_cents partner_margin_cents')}
   ${addTo(
