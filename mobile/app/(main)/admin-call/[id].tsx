@@ -1,0 +1,1 @@
+export { AdminCallScreen as default } from '@/components/adminCalls/AdminCallScreen';
