@@ -1,5 +1,5 @@
+import { invitedAs } from '../server/src/testing/system/invitations';
 import { controlsOf } from './support/controls';
-import { invitedAs } from './support/invitations';
 import { expectAccessible, screenshot } from './support/looks';
 import { expect, test } from './support/test';
 

@@ -1,5 +1,5 @@
+import { accept, invitedAs } from '../server/src/testing/system/invitations';
 import { controlsOf } from './support/controls';
-import { accept, invitedAs } from './support/invitations';
 import { expectAccessible, screenshot } from './support/looks';
 import { expectOpensPdf } from './support/pdf';
 import { expect, test } from './support/test';

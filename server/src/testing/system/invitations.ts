@@ -1,5 +1,5 @@
-import type { Marketplace } from '../../server/src/testing/system/marketplace';
-import type { Person } from '../../server/src/testing/system/person';
+import type { Marketplace } from './marketplace';
+import type { Person } from './person';
 
 export async function accept(person: Person, link = ''): Promise<void> {
   const { id = '', code } = Object.fromEntries(new URL(link).searchParams);
