@@ -1,7 +1,7 @@
 import type { Context } from '../../context';
 import type { Db } from '../../db/tables';
 import { hashToken, newToken } from '../../platform/tokens';
-import { invalid, refused } from '../../refusal';
+import { invalid, refused, type Refusal } from '../../refusal';
 import { dropAuthenticator } from './authenticator';
 import { countAttempt, LIMITS } from './limits';
 import { queueMail } from './outbox';
@@ -12,7 +12,10 @@ const MAILED_LIFETIME_MIN = 10;
 /** Longer, because somebody has to pass this one on. */
 const RESET_LIFETIME_MIN = 60;
 
-export interface SignInLink {
+const spentLink = (): Refusal =>
+  invalid({ code: 'This link has expired or was used already. Ask for a new one.' });
+
+interface SignInLink {
   path: string;
   expiresAtMs: number;
 }
@@ -64,16 +67,13 @@ export function mailedUrl({ settings }: Context, requestOrigin: string, path: st
 export function redeemLink(ctx: Context, code: string, currentToken = ''): Promise<SignInReply> {
   const nowMs = ctx.clock.nowMs();
   return ctx.db.transaction().execute(async (trx) => {
-    const link = await trx
-      .deleteFrom('signInLinks')
-      .where('codeHash', '=', hashToken(code))
+    const codeHash = hashToken(code);
+    const { email, isMailed } = await trx
+      .selectFrom('signInLinks')
+      .selectAll()
+      .where('codeHash', '=', codeHash)
       .where('expiresAtMs', '>', nowMs)
-      .returningAll()
-      .executeTakeFirst();
-    if (!link)
-      throw invalid({ code: 'This link has expired or was used already. Ask for a new one.' });
-
-    const { email, isMailed } = link;
+      .executeTakeFirstOrThrow(spentLink);
     const name = email.slice(0, email.indexOf('@'));
     await insertUser(trx, {
       email,
@@ -83,6 +83,12 @@ export function redeemLink(ctx: Context, code: string, currentToken = ''): Promi
       createdAtMs: nowMs,
     });
     let user = await lockUser(trx, 'email', email);
+    // Only under the user's lock, which a password change also takes before it deletes links.
+    await trx
+      .deleteFrom('signInLinks')
+      .where('codeHash', '=', codeHash)
+      .returning('email')
+      .executeTakeFirstOrThrow(spentLink);
     if (isMailed && !isProven(ctx, user)) user = await proveAddress(trx, user, currentToken, nowMs);
     return startSession(trx, user, nowMs, nowMs);
   });
