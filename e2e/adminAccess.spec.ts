@@ -22,7 +22,7 @@ test('an admin finds a workspace, changes its access, and sees that recorded', a
   await button(page, 'Invite').click();
   await submit(page.getByRole('dialog'), { Email: 'kim@example.com' }, 'Invite');
   await button(page, 'Done').click();
-  await page.getByRole('tab', { name: 'Standing' }).click();
+  await page.getByRole('tab', { name: 'Status & services' }).click();
   await page.getByRole('switch', { name: 'Recordings' }).click();
   await expect(page.getByRole('switch', { name: 'Recordings' })).not.toBeChecked();
   await screenshot(page, 'standing');

@@ -33,7 +33,7 @@ test('Settings changes the name, password, time zone and authenticator, and open
   await button(page, /Authenticator/).click();
   const first = authenticatorOf(await page.getByTestId('Setup key').innerText());
   await submit(sheet, { '6-digit code': await first.nextCode() }, 'Verify');
-  await button(page, /Authenticator Set up/).click();
+  await button(page, /Authenticator In use/).click();
   await submit(
     sheet,
     { 'Code from your current authenticator': await first.nextCode() },

@@ -32,7 +32,7 @@ test('without mail, an owner passes the link on; the member only reads, until re
   const link = await page.getByTestId('Invitation link').innerText();
   await screenshot(page, 'invitation-link');
   await button(page, 'Done').click();
-  await expect(page.getByText(/^Invited, until/)).toBeVisible();
+  await expect(page.getByText(/^Invited as member, until/)).toBeVisible();
   await screenshot(page, 'team');
   await expectAccessible(page);
 

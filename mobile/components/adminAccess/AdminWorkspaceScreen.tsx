@@ -15,7 +15,7 @@ import { StandingCard } from './StandingCard';
 
 const TABS = [
   { value: 'members', label: 'Members' },
-  { value: 'standing', label: 'Standing' },
+  { value: 'standing', label: 'Status & services' },
   { value: 'activity', label: 'Activity' },
 ] as const;
 

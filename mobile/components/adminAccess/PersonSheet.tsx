@@ -48,7 +48,7 @@ export function PersonSheet({
     <Sheet title={person.name} onClose={onClose}>
       <DetailRow label="Email" value={person.email} />
       <DetailRow label="Joined" value={format.date(person.createdAt)} />
-      <DetailRow label="Authenticator" value={person.mfaEnrolled ? 'Set up' : 'Not set up'} />
+      <DetailRow label="Authenticator" value={person.mfaEnrolled ? 'In use' : 'Not set up'} />
       {person.workspaces.map(({ id, name, role }) => (
         <ListRow
           key={id}

@@ -53,7 +53,7 @@ export function SettingsScreen(): ReactNode {
                   icon="shield-checkmark-outline"
                   tone="green"
                   title="Authenticator"
-                  subtitle={user.mfaEnrolled ? 'Set up' : 'Not set up'}
+                  subtitle={user.mfaEnrolled ? 'In use' : 'Not set up'}
                   onPress={edit('authenticator')}
                 />
               </Card>

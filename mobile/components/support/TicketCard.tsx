@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { Card } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
 import { Pill } from '@/components/common/Pill';
+import { Row } from '@/components/common/Row';
+import { Text } from '@/components/common/Text';
 import { useFormat } from '@/hooks/useFormat';
 import type { Desk } from './desks';
 
@@ -20,9 +22,12 @@ export function TicketCard({ desk, ticket }: { desk: Desk; ticket: Ticket }): Re
         icon="chatbubbles-outline"
         tone={pill.tone}
         title={ticket.subject}
-        subtitle={desk.isStaff ? `${ticket.workspaceName} · ${updated}` : updated}
-        trailing={<Pill {...pill} />}
+        subtitle={desk.isStaff ? ticket.workspaceName : undefined}
       />
+      <Row between>
+        <Text variant="caption">{updated}</Text>
+        <Pill {...pill} />
+      </Row>
     </Card>
   );
 }
