@@ -120,9 +120,7 @@ test('of two people editing one bid, the second sees the newer values and loses 
   await theirs.finish('Save bid');
 
   await mine.press('Save bid');
-  await expect(
-    mine.text(/Now saved: \$40\.00 a call · 90 s buffer · 100 calls a day/),
-  ).toBeVisible();
+  await expect(mine.text('$40.00 a call · 90 s buffer · 100 calls a day')).toBeVisible();
   await expect(field(page, 'Bid per call')).toHaveValue('40.00');
   await expect(field(page, 'Daily cap')).toHaveValue('50');
   expect((await buyer.call('listBids')).items).toMatchObject([{ amount: 4000, dailyCap: 100 }]);

@@ -20,6 +20,17 @@ export const SUBDIVISION_NAMES = new Map([
   ...subdivisions('CA', CANADA),
 ]);
 
+const US_OUTLYING_AREA = /^US-(AS|GU|MP|PR|UM|VI)$/;
+const ALSO_A_COUNTRY =
+  /^(A[LRZ]|C[AO]|DE|GA|I[DLN]|KY|LA|M[ADENOST]|N[CELU]|P[AE]|S[CDK]|TN|VA|YT)$/;
+
+/** `TX` for `US-TX`, or `US-XT`: well formed, but no caller would ever be inside it. */
+export function isMistypedRegion(code: string): boolean {
+  if (/^(US|CA)-/.test(code)) return !SUBDIVISION_NAMES.has(code) && !US_OUTLYING_AREA.test(code);
+  const isSubdivision = SUBDIVISION_NAMES.has(`US-${code}`) || SUBDIVISION_NAMES.has(`CA-${code}`);
+  return isSubdivision && !ALSO_A_COUNTRY.test(code);
+}
+
 const COUNTRY_NAMES: Partial<Record<string, string>> = { US: 'United States', CA: 'Canada' };
 
 export function regionName(code: string): string {

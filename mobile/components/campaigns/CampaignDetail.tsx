@@ -49,7 +49,7 @@ export function CampaignDetail({ campaign, bid, onEdit }: Props): ReactNode {
                   <TalkTimeChart
                     talkTimes={talkTimes}
                     bufferSec={bufferSecOverride ?? campaign.bufferSec}
-                    height={64}
+                    large
                   />
                 </Card>
               )}

@@ -1,5 +1,5 @@
 import { summarizeRegions } from '@ppc/core/rules/regions';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { BidEditor } from '@/components/bids/BidEditor';
 import { QueryState } from '@/components/common/QueryState';
@@ -15,6 +15,11 @@ export function CampaignScreen(): ReactNode {
   const bids = useBids(id);
   const mayBid = useCan('bids.write');
   const [editing, setEditing] = useState(mayBid && edit === '1');
+
+  function closeEditor(): void {
+    setEditing(false);
+    if (edit) router.setParams({ edit: undefined });
+  }
 
   const bid = bids.items?.[0] ?? null;
   // The bid is polled, so its copy of the terms is the fresher one.
@@ -34,9 +39,7 @@ export function CampaignScreen(): ReactNode {
       <QueryState query={both}>
         {(shown) => <CampaignDetail campaign={shown} bid={bid} onEdit={() => setEditing(true)} />}
       </QueryState>
-      {editing && both.data && (
-        <BidEditor campaign={both.data} bid={bid} onClose={() => setEditing(false)} />
-      )}
+      {editing && both.data && <BidEditor campaign={both.data} bid={bid} onClose={closeEditor} />}
     </Screen>
   );
 }

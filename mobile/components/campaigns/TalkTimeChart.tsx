@@ -9,11 +9,15 @@ import { colors } from '@/constants/theme';
 const MOST_BARS = 24;
 
 /** The open-ended last step is left out: it would dwarf the rest. */
-function toBars({ stepSec, counts }: TalkTimes): { middleSec: number; calls: number }[] {
+function toBars({
+  stepSec,
+  counts,
+}: TalkTimes): { middleSec: number; toSec: number; calls: number }[] {
   const closed = counts.slice(0, -1);
   const stepsPerBar = Math.ceil(closed.length / MOST_BARS);
   return Array.from({ length: Math.floor(closed.length / stepsPerBar) }, (_, bar) => ({
     middleSec: (bar + 0.5) * stepsPerBar * stepSec,
+    toSec: (bar + 1) * stepsPerBar * stepSec,
     calls: closed
       .slice(bar * stepsPerBar, (bar + 1) * stepsPerBar)
       .reduce((sum, calls) => sum + calls),
@@ -23,11 +27,13 @@ function toBars({ stepSec, counts }: TalkTimes): { middleSec: number; calls: num
 interface Props {
   talkTimes: TalkTimes;
   bufferSec: number;
-  height?: number;
+  /** Taller, with its scale. */
+  large?: boolean;
 }
 
 /** Recent calls by length, with those that would be charged drawn dark. */
-export function TalkTimeChart({ talkTimes, bufferSec, height = 40 }: Props): ReactNode {
+export function TalkTimeChart({ talkTimes, bufferSec, large }: Props): ReactNode {
+  const height = large ? 64 : 40;
   const bars = toBars(talkTimes);
   const peak = Math.max(1, ...bars.map(({ calls }) => calls));
   const percent = Math.round(100 * shareOutlasting(talkTimes, bufferSec));
@@ -46,7 +52,20 @@ export function TalkTimeChart({ talkTimes, bufferSec, height = 40 }: Props): Rea
           />
         ))}
       </Row>
-      <Text variant="caption">{`${about}${percent}% of this campaign's calls last ${bufferSec} s or more`}</Text>
+      {large && (
+        <Row aria-hidden between>
+          {[0, 0.5, 1].map((part) => (
+            <Text
+              key={part}
+              variant="caption"
+            >{`${Math.round(part * (bars.at(-1)?.toSec ?? 0))} s`}</Text>
+          ))}
+        </Row>
+      )}
+      <Text
+        variant="caption"
+        color={large ? 'body' : 'muted'}
+      >{`${about}${percent}% of this campaign's calls last ${bufferSec} s or more`}</Text>
     </Stack>
   );
 }
