@@ -14,8 +14,12 @@ export const periodKey = (atMs: number, grouping: TimeGrouping, zone: string): s
   localTimestamp(atMs, zone).slice(0, TIME_KEY_LENGTH[grouping]);
 
 function hourAround(bucketMs: number, zone: string): Range {
-  const fromMs = bucketMs - Number(localTime(bucketMs, zone).time.slice(3)) * 60_000;
-  return { fromMs, toMs: fromMs + HOUR_MS };
+  const { time } = localTime(bucketMs, zone);
+  const startMs = bucketMs - Number(time.slice(3)) * 60_000;
+  // The hour that a clock change repeats is one period, two hours long.
+  const repeatedMs = (stepMs: number): number =>
+    localTime(bucketMs + stepMs, zone).time === time ? stepMs : 0;
+  return { fromMs: startMs + repeatedMs(-HOUR_MS), toMs: startMs + HOUR_MS + repeatedMs(HOUR_MS) };
 }
 
 /** The newest local hours or days that may hold calls: at least `count`, if there are so many. */
@@ -37,7 +41,7 @@ async function busyPeriods(
     .where('bucketMs', '<', scope.toMs)
     .$if(!!campaignId, (totals) => totals.where('campaignId', '=', campaignId ?? null))
     .orderBy('bucketMs', 'desc')
-    .limit(grouping === 'hour' ? 4 * count : count + 1)
+    .limit(grouping === 'hour' ? 4 * (count + 1) : count + 1)
     .execute();
 
   const dayAround = (atMs: number): Range => {
