@@ -53,7 +53,7 @@ export async function buildApp(options: AppOptions): Promise<BuiltApp> {
     mailer: options.mailer ?? createMailer(settings),
     payments: options.payments ?? bankTransfer,
     signedUrls: createSignedUrls(secret, clock),
-    switchKeys: createSwitchKeys(database.db, clock),
+    switchKeys: createSwitchKeys(database.routingDb, clock),
     live,
     engine: createEngine({
       database,

@@ -13,6 +13,8 @@ export type DatabaseSource =
 
 export interface Database {
   db: Db;
+  /** On PostgreSQL it has connections of its own, so that a call never queues behind screens. */
+  routingDb: Db;
   pool: pg.Pool;
   kind: DatabaseSource['kind'];
   close(): Promise<void>;
@@ -29,18 +31,21 @@ export function connect(source: DatabaseSource): Promise<Connection> {
   }
 }
 
+function queriesOn(pool: pg.Pool): Db {
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
+
 /** Connects, and brings the schema up to date. */
 export async function openDatabase(source: DatabaseSource): Promise<Database> {
-  const { pool, close } = await connect(source);
+  const { pool, routingPool, close } = await connect(source);
   try {
     await migrate(pool, migrations);
   } catch (error) {
     await close();
     throw error;
   }
-  const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
-  return { db, pool, kind: source.kind, close };
+  return { db: queriesOn(pool), routingDb: queriesOn(routingPool), pool, kind: source.kind, close };
 }

@@ -1,5 +1,6 @@
 import { WEEKDAYS, type WallTime, type Weekday } from '@ppc/core/rules/hours';
 import { DateTime, IANAZone } from 'luxon';
+import { getOrAdd } from './maps';
 
 const MINUTE_MS = 60_000;
 /** Every zone's offset, and every change of it, falls on a quarter of an hour. */
@@ -43,8 +44,12 @@ export function addDays(day: string, days: number): string {
   return new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
 }
 
+const DAY_STARTS_KEPT = 10_000;
+const dayStarts = new Map<string, number>();
+
 export function startOfDayMs(day: string, zone: string): number {
-  return DateTime.fromISO(day, { zone }).toMillis();
+  if (dayStarts.size >= DAY_STARTS_KEPT) dayStarts.clear();
+  return getOrAdd(dayStarts, day + zone, () => DateTime.fromISO(day, { zone }).toMillis());
 }
 
 export function nextMidnightMs(atMs: number, zone: string): number {

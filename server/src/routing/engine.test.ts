@@ -86,6 +86,20 @@ test('a full queue answers 503 and recovers; closing finishes what is waiting', 
   await expect(ring('too late')).rejects.toMatchObject({ status: 503 });
 });
 
+test.runIf(process.env.TEST_POSTGRES_URL)(
+  'a call is routed while screens use every connection',
+  async () => {
+    const { campaign } = await market.buyerWithBid();
+    const { pool } = market.ctx.database;
+    const busy = await Promise.all(times(pool.options.max, () => pool.connect()));
+    market.ctx.switchKeys.forget();
+    const routed = await market
+      .ring(campaign)
+      .finally(() => busy.forEach((client) => client.release()));
+    expect(routed.action).toBe('dial');
+  },
+);
+
 test('listeners hear of a call after each change, and not after a repeat', async () => {
   const { buyer, campaign } = await market.buyerWithBid();
   const heard = [];

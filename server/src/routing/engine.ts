@@ -42,7 +42,7 @@ export function createEngine(options: EngineOptions): Engine {
   const { db } = database;
   const routeOptions = { defaultCountry: options.settings.defaultCountry, random };
   const startedAtMs = clock.nowMs();
-  const writer = new Writer(db);
+  const writer = new Writer(database.routingDb);
   const skips = new SkipTally();
   const logFailure = (error: unknown): void =>
     log.error({ stack: (error as Error).stack }, 'Routing could not finish a follow-up');
