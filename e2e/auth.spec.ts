@@ -5,6 +5,26 @@ import { button, heading, signIn, submit } from './support/forms';
 import { expectAccessible, screenshot } from './support/looks';
 import { expect, test } from './support/test';
 
+test('the printed setup link makes the first admin', async ({ page, startServer }) => {
+  const server = await startServer();
+  await page.goto(/http\S+setup\?code=\S+/.exec(server.running.output())[0]);
+  await expect(heading(page, 'Set up your marketplace')).toBeVisible();
+  await expectAccessible(page);
+  await submit(
+    page,
+    { 'Your name': 'Ada Park', Email: 'ada@example.com', Password: PASSWORD },
+    'Create admin',
+  );
+  await expect(heading(page, 'Set up your authenticator')).toBeVisible();
+});
+
+test('the page of a magic link hands it on to the phone app', async ({ page, open, market }) => {
+  await open(market, '/magic-link?code=from-the-mail');
+  await page.evaluate('window.open = (url) => { window.opened = url; }');
+  await button(page, 'Open in the phone app').click();
+  expect(await page.evaluate('window.opened')).toBe('paypercall://magic-link?code=from-the-mail');
+});
+
 test('Check 10: an admin without an authenticator must enrol before the Overview opens', async ({
   page,
   open,

@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { session } from '@/lib/session';
-import { refusal } from '@/testing/fakeServer';
+import { refusal, type SeenRequest } from '@/testing/fakeServer';
 import { meWith } from '@/testing/people';
 import { renderScreen } from '@/testing/renderScreen';
 import { SignInScreen } from './SignInScreen';
@@ -9,8 +9,8 @@ import { SignInScreen } from './SignInScreen';
 const getInstallation = { needsSetup: false, magicLinks: true, currency: 'USD', standIn: null };
 
 test('a wrong password is shown and keeps the address, and the right one signs in', async () => {
-  const logIn = ({ body }) =>
-    body.password === 'right one'
+  const logIn = ({ body }: SeenRequest) =>
+    (body as { password: string }).password === 'right one'
       ? { token: 'fresh', user: meWith([]).user }
       : refusal(422, { fields: { password: 'That is wrong.' } });
   await renderScreen(<SignInScreen />, { stage: 'signedOut', replies: { getInstallation, logIn } });
