@@ -98,10 +98,10 @@ export function useApiForm<N extends EndpointName, Values extends FieldValues>(
 
   async function send(values: Values): Promise<void> {
     const { body, parsed } = read(name, options, values);
-    if (options.confirm && !(await options.confirm(parsed))) return;
     const json = JSON.stringify(body);
     if (unanswered.current?.json !== json) unanswered.current = { json, key: uniqueKey() };
     try {
+      if (options.confirm && !(await options.confirm(parsed))) return;
       const request: unknown = { params: options.params, body };
       const reply = await api(name, request as RequestOf<N>, {
         idempotencyKey: options.idempotent ? unanswered.current.key : undefined,

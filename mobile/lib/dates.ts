@@ -60,3 +60,8 @@ export function formatMonth(period: string): string {
 export function formatClock(clock: string): string {
   return formatInstant(Date.parse(`2000-01-01T${clock}:00Z`), 'time', 'UTC');
 }
+
+/** "America/New York" */
+export function formatZone(zone: string): string {
+  return zone.replaceAll('_', ' ');
+}

@@ -1,5 +1,5 @@
 import type { ReviewedApplication } from '@ppc/core/contract/adminApplications';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { DetailRow } from '@/components/common/DetailRow';
@@ -12,12 +12,16 @@ import { useFormat } from '@/hooks/useFormat';
 import { confirm } from '@/lib/feedback';
 import { formatCount } from '@/lib/format';
 import { DECISIONS } from './decisions';
-import { ReasonSheet, type ExplainedDecision } from './ReasonSheet';
+import type { ExplainedDecision } from './ReasonSheet';
 
-export function ApplicationCard({ application }: { application: ReviewedApplication }): ReactNode {
+interface Props {
+  application: ReviewedApplication;
+  onExplain: (decision: ExplainedDecision) => void;
+}
+
+export function ApplicationCard({ application, onExplain }: Props): ReactNode {
   const { id, legalName, kind, decision, reason, ownerEmail } = application;
   const format = useFormat();
-  const [explaining, setExplaining] = useState<ExplainedDecision | null>(null);
   const approval = useApiMutation('decideApplication', { success: `${legalName} is approved` });
 
   async function approve(): Promise<void> {
@@ -32,7 +36,7 @@ export function ApplicationCard({ application }: { application: ReviewedApplicat
     <Card title={legalName} aside={<Pill {...DECISIONS[decision]} />}>
       <DetailRow label="Applying as" value={`${KIND_LABELS[kind]} · ${application.country}`} />
       <DetailRow label="Owner" value={ownerEmail ?? 'Invited'} />
-      <DetailRow label="Website" value={application.website} />
+      <DetailRow label="Website" value={application.website.replace(/^https?:\/\//, '')} />
       <DetailRow label="Verticals" value={application.verticals.join(', ')} />
       <DetailRow label="Calls a day" value={formatCount(application.expectedDailyCalls)} />
       <DetailRow label="Submitted" value={format.dayAndTime(application.submittedAt)} />
@@ -54,7 +58,7 @@ export function ApplicationCard({ application }: { application: ReviewedApplicat
               variant="outline"
               label="Request info"
               accessibilityLabel={`Request info from ${legalName}`}
-              onPress={() => setExplaining('info_requested')}
+              onPress={() => onExplain('info_requested')}
             />
             {decision !== 'rejected' && (
               <Button
@@ -62,18 +66,11 @@ export function ApplicationCard({ application }: { application: ReviewedApplicat
                 variant="quiet"
                 label="Reject"
                 accessibilityLabel={`Reject ${legalName}`}
-                onPress={() => setExplaining('rejected')}
+                onPress={() => onExplain('rejected')}
               />
             )}
           </Row>
         </>
-      )}
-      {explaining && (
-        <ReasonSheet
-          application={application}
-          decision={explaining}
-          onClose={() => setExplaining(null)}
-        />
       )}
     </Card>
   );

@@ -10,9 +10,12 @@ const WORDS = {
 };
 export type ExplainedDecision = keyof typeof WORDS;
 
-interface Props {
+export interface Explanation {
   application: Application;
   decision: ExplainedDecision;
+}
+
+interface Props extends Explanation {
   onClose: () => void;
 }
 

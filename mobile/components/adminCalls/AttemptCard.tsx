@@ -18,7 +18,7 @@ export function AttemptCard({ attempt }: { attempt: Attempt }): ReactNode {
       <Text>
         {format.timeWithSeconds(attempt.startedAt)} · {result}
       </Text>
-      {attempt.bids.length > 0 && <Text variant="caption">Leading bids, by rank value</Text>}
+      {attempt.bids.length > 0 && <Text variant="caption">Leading bids and their rank values</Text>}
       {attempt.bids.map(({ bidId, workspaceName, outcome, rankValue }) => (
         <ListRow
           key={bidId}

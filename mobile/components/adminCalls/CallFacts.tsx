@@ -8,6 +8,7 @@ import { Row } from '@/components/common/Row';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useFormat } from '@/hooks/useFormat';
 import { isInFlight } from '@/lib/calls/outcome';
+import { formatZone } from '@/lib/dates';
 import { confirm } from '@/lib/feedback';
 import { formatDuration } from '@/lib/format';
 import { describeCaller, ENDINGS } from './callWords';
@@ -37,7 +38,10 @@ export function CallFacts({ call }: { call: MarketCall }): ReactNode {
   return (
     <Card title="Details" aside={<SalePill call={call} />}>
       <DetailRow label="Caller" value={describeCaller(call)} />
-      <DetailRow label="Started" value={format.dateTime(call.startedAt)} />
+      <DetailRow
+        label="Started"
+        value={`${format.dateTime(call.startedAt)}, ${formatZone(format.timeZone)}`}
+      />
       <DetailRow label="Publisher" value={call.publisherName ?? 'None'} />
       <DetailRow label="Buyer" value={call.buyerName ?? 'None'} />
       {call.buyerWorkspaceId && (

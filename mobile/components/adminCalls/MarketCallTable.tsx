@@ -18,9 +18,9 @@ export function MarketCallTable({ filter, ...frame }: Props): ReactNode {
   const format = useFormat();
   const calls = usePagedQuery('listAdminCalls', { query: filter }, { keepPrevious: true });
   const columns: Column<MarketCall>[] = [
-    { title: 'Campaign', cell: (call) => call.campaignName ?? 'Unknown number' },
+    { title: 'Campaign', cell: (call) => call.campaignName ?? 'Unknown number', flex: 1.3 },
     { title: 'Time', cell: (call) => format.dayAndTime(call.startedAt), role: 'subtitle' },
-    { title: 'Buyer', cell: (call) => call.buyerName ?? 'None' },
+    { title: 'Buyer', cell: (call) => call.buyerName ?? 'None', flex: 1.3 },
     filter.only === 'flagged'
       ? { title: 'Flag', cell: (call) => FLAGS[call.flagReason ?? 'manual'], flex: 1.5 }
       : { title: 'Caller', cell: describeCaller, flex: 1.5 },

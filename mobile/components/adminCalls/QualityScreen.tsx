@@ -3,10 +3,13 @@ import { useState, type ReactNode } from 'react';
 import { Screen } from '@/components/common/Screen';
 import { UnderlineTabs } from '@/components/common/UnderlineTabs';
 import { useApiQuery } from '@/hooks/useApiQuery';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import { formatZone } from '@/lib/dates';
 import { CallFinder } from './CallFinder';
 import { MarketCallTable } from './MarketCallTable';
 
 export function QualityScreen(): ReactNode {
+  const { timeZone } = useWorkspace();
   const [tab, setTab] = useState('flagged');
   const { data: waiting } = useApiQuery('getAdminQueues', {});
   const tabs = [
@@ -18,6 +21,7 @@ export function QualityScreen(): ReactNode {
   return (
     <Screen
       title="Quality & disputes"
+      subtitle={`${formatZone(timeZone)} time`}
       scroll={false}
       top={<UnderlineTabs tabs={tabs} value={tab} onChange={setTab} />}
     >

@@ -37,7 +37,7 @@ export const BID_OUTCOMES: Record<Attempt['bids'][number]['outcome'], string> = 
   ...BLOCKER_LABELS,
   won: 'Won',
   already_tried: 'Already tried',
-  outranked: 'Outranked',
+  outranked: 'Behind on priority or rank',
   outside_geo: 'Caller outside its regions',
   last_in_line: 'Last in line after missed or short calls',
 };

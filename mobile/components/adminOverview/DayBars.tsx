@@ -9,13 +9,14 @@ import { colors, fonts } from '@/constants/theme';
 
 const SECTIONS = 4;
 const HEIGHT = 140;
+const END_GAP = 10;
 const AXIS_CHARACTER_WIDTH = 8;
 
-/** The smallest of 1, 2, 5, 10, 20… whose sections reach the peak. */
+/** The smallest of 1, 2, 3, 5, 10, 20… whose sections reach the peak. */
 function roundStep(peak: number, smallest: number): number {
   const least = Math.max(peak / SECTIONS, smallest);
   const power = 10 ** Math.floor(Math.log10(least));
-  return power * ([1, 2, 5].find((factor) => factor * power >= least) ?? 10);
+  return power * ([1, 2, 3, 5].find((factor) => factor * power >= least) ?? 10);
 }
 
 interface Props {
@@ -35,7 +36,7 @@ export function DayBars({ title, days, measure, show, color }: Props): ReactNode
     show(index * step).replace(/[.,]00(?!\d)/, ''),
   );
   const axisWidth = AXIS_CHARACTER_WIDTH * (Math.max(...marks.map((mark) => mark.length)) + 1);
-  const slot = (width - axisWidth) / days.length;
+  const slot = (width - axisWidth - END_GAP) / days.length;
 
   return (
     <Card title={title} aside={show(values.reduce((sum, value) => sum + value, 0))}>
@@ -53,7 +54,7 @@ export function DayBars({ title, days, measure, show, color }: Props): ReactNode
             height={HEIGHT}
             barWidth={slot * 0.6}
             spacing={slot * 0.4}
-            initialSpacing={slot * 0.2}
+            initialSpacing={slot * 0.1}
             endSpacing={0}
             frontColor={color}
             barBorderTopLeftRadius={4}

@@ -6,6 +6,7 @@ import { Screen } from '@/components/common/Screen';
 import { Text } from '@/components/common/Text';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useWorkspace } from '@/hooks/useWorkspace';
+import { formatZone } from '@/lib/dates';
 import { LiveBoard } from './LiveBoard';
 import { WeekChart } from './WeekChart';
 
@@ -22,7 +23,7 @@ export function OverviewScreen(): ReactNode {
     <Screen title="Overview">
       <Row between>
         <Text variant="caption" grow>
-          Days and times are in {timeZone}
+          Days and times are in {formatZone(timeZone)}
         </Text>
         <Chip
           label={isPaused ? 'Resume updates' : 'Pause updates'}

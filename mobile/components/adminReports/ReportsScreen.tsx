@@ -12,7 +12,7 @@ import { useApiMutation } from '@/hooks/useApiMutation';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
-import { addDays } from '@/lib/dates';
+import { addDays, formatZone } from '@/lib/dates';
 import { openUrl } from '@/lib/openUrl';
 import { ReportTables } from './ReportTables';
 
@@ -61,7 +61,7 @@ export function ReportsScreen(): ReactNode {
       </Row>
       <Row between>
         <Text variant="caption" grow>
-          Days are in {format.timeZone}. Money counts on the day it was posted.
+          Days are in {formatZone(format.timeZone)}. Money counts on the day it was posted.
         </Text>
         <Button
           small

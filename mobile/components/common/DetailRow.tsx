@@ -10,11 +10,14 @@ export function DetailRow({ label, value }: { label: string; value: ReactNode })
       <Text variant="label" weight="regular" color="muted" style={styles.label}>
         {label}
       </Text>
-      <TextOrNode variant="label" weight="medium" align="right">
+      <TextOrNode variant="label" weight="medium" align="right" style={styles.value}>
         {value}
       </TextOrNode>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ label: { flexShrink: 0, maxWidth: '62%' } });
+const styles = StyleSheet.create({
+  label: { flexShrink: 0, maxWidth: '62%' },
+  value: { minWidth: 0 },
+});
