@@ -11,6 +11,7 @@ test('an affiliate shares its code, earns a commission across downtime, and is p
   openBeside,
   startMarket,
 }) => {
+  test.slow(); // It starts a server twice and opens the app four times.
   const market = await startMarket({ clockOffsetMs: -45 * DAY_MS });
   const affiliate = await invitedAs(market, 'affiliate', 'Lead Lantern');
   const { text, goTo } = controlsOf(page);
