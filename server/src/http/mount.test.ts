@@ -41,3 +41,11 @@ test('the rate limit is per user, and spares the switch', async () => {
   expect(statuses).toEqual([200, 200, 200, 200, 200, 429]);
   expect((await (await market.buyer()).get('/wallet')).status).toBe(200);
 });
+
+test('replies carry security headers and are not cached', async () => {
+  expect((await market.anonymous.get('/health')).headers).toMatchObject({
+    'content-security-policy': expect.stringContaining("script-src 'self'"),
+    'x-content-type-options': 'nosniff',
+    'cache-control': 'no-store',
+  });
+});

@@ -1,7 +1,7 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController, type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import helmet from 'helmet';
 import { notFound, refused } from '../refusal';
 import type { Settings } from '../settings';
 import { sendError } from './errors';
@@ -9,6 +9,13 @@ import { sendError } from './errors';
 const BODY_LIMIT_BYTES = 1024 * 1024;
 // Room for a switch's 200-character call id, percent-encoded.
 const PARAM_LIMIT = 2400;
+
+// Built once: Fastify's plugin builds it for every request, at a tenth of the cost of a call.
+const secure = helmet({
+  // A phone on the local network reaches the stand-in over plain HTTP.
+  contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  crossOriginResourcePolicy: { policy: 'cross-origin' },
+});
 
 export async function createServer(
   settings: Settings,
@@ -38,11 +45,7 @@ export async function createServer(
     }
   });
 
-  await app.register(helmet, {
-    // A phone on the local network reaches the stand-in over plain HTTP.
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-    crossOriginResourcePolicy: { policy: 'cross-origin' },
-  });
+  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
   // Tokens travel in a header and never in a cookie, so other origins gain nothing.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
   await app.register(rateLimit, { global: false });
