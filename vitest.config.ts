@@ -1,10 +1,9 @@
 import { defineConfig } from 'vitest/config';
 
-export const PATIENT = { testTimeout: 120_000, hookTimeout: 120_000 };
-
 export default defineConfig({
   test: {
-    ...PATIENT,
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
     include: ['{core,server}/src/**/*.test.ts'],
     exclude: ['**/*.system.test.ts'],
     // Optimising PGlite's WebAssembly costs each short-lived worker more than it saves.
