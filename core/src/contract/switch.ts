@@ -37,6 +37,7 @@ export type FlagReason = (typeof FLAG_REASONS)[number];
 
 const EVENTS_PER_BATCH = 500;
 const LONGEST_TALK_MS = 2 ** 31 - 1;
+const YEAR_3000_MS = Date.UTC(3000, 0);
 
 const shortText = text(200);
 const callId = shortText.min(1, 'Give the call an id.');
@@ -69,7 +70,10 @@ const routeAnswer = z.discriminatedUnion('action', [
 ]);
 export type RouteAnswer = z.output<typeof routeAnswer>;
 
-const eventFields = { callId, attempt, at: instant.nullish() };
+/** A clock that was never set must not cost the call its end, so the server's time stands in. */
+const switchTime = instant.transform((atMs) => (atMs > 0 && atMs < YEAR_3000_MS ? atMs : null));
+
+const eventFields = { callId, attempt, at: switchTime.nullish() };
 
 export const callEvent = z.discriminatedUnion('type', [
   z.object({ type: z.literal('answered'), ...eventFields }),

@@ -129,3 +129,15 @@ test('an admin closes a stuck call once, flagged and free', async () => {
   });
   expect(await books.wallet(buyer)).toMatchObject({ balanceCents: 100_000, heldCents: 0 });
 });
+
+test.each(['0000-01-01T00:00:00Z', '9999-12-31T23:59:59-05:00'])(
+  "an end dated %s is charged at the server's time, and the feed still opens",
+  async (at) => {
+    const { buyer, campaign } = await market.buyerWithBid();
+    await market.end(await market.ring(campaign), 120, { at });
+
+    expect((await ok(buyer.get('/calls'))).items).toMatchObject([
+      { charge: '35.00', endedAt: new Date(market.clock.nowMs()).toISOString() },
+    ]);
+  },
+);
