@@ -45,3 +45,10 @@ test('a day can be 25 hours long, or start at 01:00', () => {
     time: '01:00',
   });
 });
+
+test.each([
+  ['America/Havana', '2027-11-07', '2027-11-07T04:00Z'],
+  ['Atlantic/Azores', '2027-10-31', '2027-10-31T00:00Z'],
+])('in %s, %s starts at the first of its two midnights', (zone, day, start) => {
+  expect(dayRange(day, day, zone).fromMs).toBe(Date.parse(start));
+});

@@ -49,7 +49,11 @@ const dayStarts = new Map<string, number>();
 
 export function startOfDayMs(day: string, zone: string): number {
   if (dayStarts.size >= DAY_STARTS_KEPT) dayStarts.clear();
-  return getOrAdd(dayStarts, day + zone, () => DateTime.fromISO(day, { zone }).toMillis());
+  return getOrAdd(dayStarts, day + zone, () => {
+    // Where clocks go back at 01:00, midnight comes twice.
+    const midnights = DateTime.fromISO(day, { zone }).getPossibleOffsets();
+    return Math.min(...midnights.map((midnight) => midnight.toMillis()));
+  });
 }
 
 export function nextMidnightMs(atMs: number, zone: string): number {
