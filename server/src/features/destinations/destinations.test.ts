@@ -57,6 +57,14 @@ describe('a target', () => {
     expect([status, body.fields.target]).toEqual([422, expect.stringMatching(reason)]);
   });
 
+  test("may be toll-free in Canada, but not a number of another country's", async () => {
+    const canadian = await market.buyer({ country: 'CA' });
+    expect((await ok(add({ target: '888 234 5678' }, canadian))).target).toBe('+18882345678');
+    for (const target of ['+1 512 555 0142', '+44 800 123 4567']) {
+      expect((await add({ target }, canadian)).body.fields.target).toMatch(/country/);
+    }
+  });
+
   test('is never a tracking number, on adding or on editing', async () => {
     const offer = { payoutCents: 0, trackingNumber: '+18885550100', status: 'active' };
     await market.insert('offers', { ...offer, campaignId: (await market.campaign()).id });

@@ -1,4 +1,9 @@
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import {
+  getCountryCallingCode,
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+  type PhoneNumber,
+} from 'libphonenumber-js/max';
 import type { Db } from '../../db/tables';
 import { invalid, type Refusal } from '../../refusal';
 import { readSipTarget } from './sipTarget';
@@ -19,6 +24,16 @@ function checkSip(typed: string, { allowPrivateSipTargets }: TargetPolicy): stri
   return sip.uri;
 }
 
+/** Countries with one calling code share its toll-free numbers, which parse as the largest's. */
+function isInCountry(number: PhoneNumber, country: string): boolean {
+  if (number.country === country) return true;
+  return (
+    number.getType() === 'TOLL_FREE' &&
+    isSupportedCountry(country) &&
+    number.countryCallingCode === getCountryCallingCode(country)
+  );
+}
+
 function checkNumber(typed: string, { country }: TargetPolicy): string {
   // Numbers pasted from an address book come wrapped in invisible direction marks.
   const visible = typed.replace(/^tel:|\p{Format}/giu, '').replace(/\s/g, ' ');
@@ -31,7 +46,7 @@ function checkNumber(typed: string, { country }: TargetPolicy): string {
   }
   if (number.ext) throw badTarget('Enter a direct number. Extensions cannot be dialled.');
   if (number.getType() === 'PREMIUM_RATE') throw badTarget('Premium-rate numbers cannot be used.');
-  if (number.country !== country) {
+  if (!isInCountry(number, country)) {
     throw badTarget(`Enter a number in your workspace's country (${country}).`);
   }
   return number.number;
