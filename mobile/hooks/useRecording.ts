@@ -5,6 +5,7 @@ import {
   type RecordingEndpoint,
   type RecordingTrouble,
 } from '@/services/recordings';
+import { useIsShown } from './useIsShown';
 
 export interface Recording extends Playback {
   /** Null while it opens. */
@@ -12,7 +13,7 @@ export interface Recording extends Playback {
   trouble: RecordingTrouble | null;
 }
 
-/** Opens the recording with a fresh link, and silences it when its screen closes. */
+/** Opens the recording with a fresh link, and silences it when its screen is left. */
 export function useRecording(endpoint: RecordingEndpoint, callId: string): Recording {
   const [track, onReady] = useState<AudioTrack | null>(null);
   const [trouble, onTrouble] = useState<RecordingTrouble | null>(null);
@@ -25,5 +26,9 @@ export function useRecording(endpoint: RecordingEndpoint, callId: string): Recor
     () => openRecording(endpoint, callId, { onReady, onProgress, onTrouble }),
     [endpoint, callId],
   );
+  const shown = useIsShown();
+  useEffect(() => {
+    if (!shown) track?.pause();
+  }, [shown, track]);
   return { ...playback, track, trouble };
 }

@@ -16,6 +16,7 @@ import { queryClient, refresh } from '@/lib/queryClient';
 import { noteServerTime } from '@/lib/serverClock';
 
 const FEED = ['listCalls', 'feed'];
+const FEEDS_KEPT = 3;
 
 export const feedKey = (filter: CallFilter): QueryKey => [...FEED, filter];
 
@@ -31,6 +32,16 @@ export function merged(feed: CallFeed, calls: Call[], filter: CallFilter, hold: 
   return hold ? changed : showWaiting(changed, filter);
 }
 
+/** Each filter and search has a feed of its own, which would pile up in memory and in storage. */
+function forgetOldFeeds(): void {
+  const cache = queryClient.getQueryCache();
+  cache
+    .findAll({ queryKey: FEED, type: 'inactive', fetchStatus: 'idle' })
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .slice(FEEDS_KEPT)
+    .forEach((feed) => cache.remove(feed));
+}
+
 /** One poll: what changed since the last, or the newest page where that cannot be told. */
 export async function syncFeed(filter: CallFilter, isHeld: () => boolean): Promise<CallFeed> {
   const since = cached(filter)?.seq;
@@ -44,6 +55,7 @@ export async function syncFeed(filter: CallFilter, isHeld: () => boolean): Promi
     // A page that came meanwhile may have wound `seq` back.
     return merged(feed.seq === since ? { ...feed, seq } : feed, items, filter, isHeld());
   }
+  forgetOldFeeds();
   const page = await api('listCalls', { query: { ...queryOf(filter), limit: PAGE_SIZE } });
   return startFeed(page.items, page.nextCursor !== null, seq);
 }

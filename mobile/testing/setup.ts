@@ -15,6 +15,7 @@ jest.mock('react-native-safe-area-context', () => {
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn(() => true) }));
+jest.mock('socket.io-client', () => jest.requireActual('./fakeEmitter'));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
 jest.mock('expo-av', () => ({
   Audio: { setAudioModeAsync: jest.fn(), Sound: { createAsync: jest.fn() } },
@@ -59,7 +60,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 // FlashList redraws itself a frame after it mounts, which no test can wrap in act().
 const logError = console.error;
 console.error = (...parts) => {
-  if (parts[1] !== 'ViewHolderCollection') logError(...parts);
+  if (!['ViewHolderCollection', 'ForwardRef(FlashList)'].includes(parts[1])) logError(...parts);
 };
 
 configure({ asyncUtilTimeout: 15_000 });

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Chip } from '@/components/common/Chip';
 import { IconButton } from '@/components/common/IconButton';
 import { Row } from '@/components/common/Row';
@@ -19,10 +20,14 @@ interface Props {
   onSearch: (search: string) => void;
 }
 
+// Narrower phones reach Today through Filters, and keep the controls on one line.
+const FULL_TOOLBAR_WIDTH = 384;
+
 export function FeedControls(props: Props): ReactNode {
   const { choices, paused, search, today, onChoose, onPause, onSearch } = props;
   const [sheet, setSheet] = useState<'filters' | 'grouping' | null>(null);
   const [searching, setSearching] = useState(false);
+  const hasRoomForToday = useWindowDimensions().width >= FULL_TOOLBAR_WIDTH;
   const onlyToday = choices.period === 'today';
   const sheetProps = { choices, onChoose, onClose: () => setSheet(null) };
 
@@ -34,15 +39,17 @@ export function FeedControls(props: Props): ReactNode {
     <Stack gap={6}>
       <Row between wrap gap={4}>
         <Row gap={6}>
-          <Chip
-            role="checkbox"
-            label="Today"
-            selected={onlyToday}
-            onPress={() => onChoose({ ...choices, period: onlyToday ? 'all' : 'today' })}
-          />
+          {hasRoomForToday && (
+            <Chip
+              role="checkbox"
+              label="Today"
+              selected={onlyToday}
+              onPress={() => onChoose({ ...choices, period: onlyToday ? 'all' : 'today' })}
+            />
+          )}
           <Chip
             icon={paused ? 'play' : 'pause'}
-            label={paused ? 'Resume updates' : 'Pause updates'}
+            label={paused ? 'Resume' : 'Pause updates'}
             selected={paused}
             onPress={() => onPause(!paused)}
           />

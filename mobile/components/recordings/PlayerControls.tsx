@@ -29,7 +29,7 @@ export function PlayerControls({ recording, durationSec, bufferSec }: Props): Re
     track?.setSpeed(next);
   }
   return (
-    <Row gap={12}>
+    <Row gap={14}>
       <IconButton
         variant="accent"
         color="navy"

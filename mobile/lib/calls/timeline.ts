@@ -20,14 +20,21 @@ const ENDINGS: Record<EndReason, string> = {
 };
 
 export function timelineOf(call: Call): Moment[] {
-  const { answeredAt, dispute } = call;
-  const qualifiedAt = call.qualified && answeredAt ? answeredAt + call.bufferSec * 1000 : null;
+  const { dispute } = call;
+  // The switch times these on its own clock, which must not put them out of order.
+  const during = (ms: number): number => Math.max(call.startedAt, Math.min(ms, call.endedAt ?? ms));
+  const answeredAt = call.answeredAt && during(call.answeredAt);
+  const qualifiedAt = call.qualified && answeredAt ? during(answeredAt + call.bufferSec * 1000) : 0;
   const accepted = dispute?.status === 'accepted';
   const moments: [string, Tone, number | null | undefined][] = [
     [`Rang ${call.destinationName}`, 'violet', call.startedAt],
     ['Answered', 'blue', answeredAt],
     [`Reached the ${call.bufferSec} s buffer`, 'green', qualifiedAt],
-    [call.endReason ? ENDINGS[call.endReason] : 'Ended', 'grey', call.endedAt],
+    [
+      call.endReason ? ENDINGS[call.endReason] : 'Ended',
+      'grey',
+      call.endedAt && during(call.endedAt),
+    ],
     ['You disputed it', 'amber', dispute?.createdAt],
     [
       accepted ? 'Charge credited' : 'Charge upheld',
