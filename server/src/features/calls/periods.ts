@@ -4,7 +4,7 @@ import { totalsByRange } from '../../ledger/totals';
 import { DAY_MS, dayRange, localTime, QUARTER_HOUR_MS } from '../../platform/localTime';
 import { localTimestamp } from './read';
 import type { Scope } from './scope';
-import { rollupSums, type Tally } from './tallies';
+import { ofCampaign, rollupSums, type Tally } from './tallies';
 
 const HOUR_MS = 4 * QUARTER_HOUR_MS;
 
@@ -29,7 +29,7 @@ async function busyPeriods(
   grouping: TimeGrouping,
   count: number,
 ): Promise<Range[]> {
-  const { buyer, campaignId } = scope;
+  const { buyer } = scope;
   const spanMs = grouping === 'hour' ? QUARTER_HOUR_MS : DAY_MS;
   const buckets = await db
     .selectFrom('callTotals')
@@ -39,7 +39,7 @@ async function busyPeriods(
     .where('spanMs', '=', spanMs)
     .where('bucketMs', '>', scope.fromMs - spanMs)
     .where('bucketMs', '<', scope.toMs)
-    .$if(!!campaignId, (totals) => totals.where('campaignId', '=', campaignId ?? null))
+    .where(ofCampaign(scope))
     .orderBy('bucketMs', 'desc')
     .limit(grouping === 'hour' ? 4 * (count + 1) : count + 1)
     .execute();
@@ -66,13 +66,13 @@ export async function tallyPeriods(
   grouping: TimeGrouping,
   limit: number,
 ): Promise<{ tallies: Tally[]; moreBeforeMs: number | undefined }> {
-  const { buyer, campaignId } = scope;
+  const { buyer } = scope;
   const found = await busyPeriods(db, scope, grouping, limit + 1);
   const periods = found.slice(0, limit);
   const rows = await totalsByRange(db, periods)
     .select(['rangeIndex', ...rollupSums(scope)])
     .where('buyerWorkspaceId', '=', buyer.id)
-    .$if(!!campaignId, (totals) => totals.where('campaignId', '=', campaignId ?? null))
+    .where(ofCampaign(scope))
     .groupBy('rangeIndex')
     .execute();
   return {
