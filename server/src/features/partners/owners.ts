@@ -4,6 +4,7 @@ import type { Trx } from '../../db/tables';
 import type { Member } from '../../handler';
 import { actorOf, recordActivity } from '../../platform/activity';
 import { refused } from '../../refusal';
+import { holdRole } from '../team/change';
 import { invite } from '../team/invite';
 import { lockWorkspace } from '../workspace/lock';
 import { readCustomer } from './customers';
@@ -16,6 +17,8 @@ export async function inviteOwner(
 ): Promise<Invitation> {
   const { inviter, workspaceId, email } = request;
   await lockWorkspace(trx, workspaceId);
+  // Before any invitation's row, which is the order in which removing the inviter locks them.
+  await holdRole(trx, inviter);
   const { ownerJoined } = await readCustomer(trx, inviter.workspace.id, workspaceId);
   if (ownerJoined) throw refused('owner_joined', 'The owner has joined, and now manages the team.');
 

@@ -137,3 +137,17 @@ test('a brand colour must be a colour, and dark enough for white text', async ()
   expect((await paint('#767676')).color).toBe('#767676');
   expect((await paint('#057')).color).toBe('#005577');
 });
+
+test('removing a partner while they invite an owner fails neither, and leaves no invitation', async () => {
+  const partner = await market.workspace({ kind: 'partner' });
+  for (let round = 0; round < 12; round++) {
+    const leaver = await market.join(partner.workspaceId, { role: 'partner' });
+    const { id } = await ok(leaver.post('/partner/customers', NEW_CUSTOMER));
+    const [invited] = await Promise.all([
+      leaver.post(`/partner/customers/${id}/invitation`, { ownerEmail: 'lee@example.com' }),
+      ok(market.admin.delete(`/admin/memberships/${leaver.membershipId}`)),
+    ]);
+    expect([200, 403]).toContain(invited.status);
+    expect((await ok(market.admin.get(`/admin/workspaces/${id}/team`))).items).toEqual([]);
+  }
+});
