@@ -64,7 +64,7 @@ describe.concurrent('through the switch', () => {
   );
 
   test('a buyer who never answers is left after the ring time', () =>
-    expectFailover([buyer.rings, buyer.isCancelled]));
+    expectFailover([buyer.rings, buyer.ringsUntilCancelled]));
 
   test.each(['486 Busy Here', '603 Decline', '302 Moved Temporarily'])(
     'a buyer who says %s is passed over',

@@ -90,17 +90,24 @@ const toCaller = (method: string, cseq: number): string[] =>
     `${cseq} ${method}`,
   );
 
+const RINGING = send([...reply('180 Ringing', TAG), CONTACT, ...NO_BODY]);
+const TERMINATED =
+  send([...reply('487 Request Terminated', TAG).slice(0, -1), 'CSeq: 1 INVITE', ...NO_BODY]) +
+  ACKED;
+
 export const buyer = {
   rings:
     `<recv request="INVITE" rrs="true"><action>${remember('From', 'caller')}${remember('To', 'buyer')}</action></recv>` +
     '<Reference variables="caller,buyer"/>' +
-    send([...reply('180 Ringing', TAG), CONTACT, ...NO_BODY]),
+    RINGING,
   answers: send([...reply('200 OK', TAG), CONTACT, ...sdp()], RETRANSMIT) + ACKED,
   refuses: (status: string): string => send([...reply(status, TAG), CONTACT, ...NO_BODY]) + ACKED,
-  isCancelled:
-    agreesTo('CANCEL') +
-    send([...reply('487 Request Terminated', TAG).slice(0, -1), 'CSeq: 1 INVITE', ...NO_BODY]) +
-    ACKED,
+  isCancelled: agreesTo('CANCEL') + TERMINATED,
+  // Some phone systems keep repeating their 180. The period avoids the 30 s at which CANCEL comes.
+  ringsUntilCancelled:
+    `<label id="again"/>${RINGING}<recv request="CANCEL" timeout="20000" ontimeout="again"/>` +
+    send([...reply('200 OK'), ...NO_BODY]) +
+    TERMINATED,
   isHeld: `<recv request="INVITE"/>${send([...reply('200 OK'), CONTACT, ...sdp('recvonly')])}${ACKED}`,
   transfers: send([...toCaller('REFER', 1), 'Refer-To: <sip:+19005550100@[local_ip]>', ...NO_BODY]),
   hangsUp: send([...toCaller('BYE', 2), ...NO_BODY], RETRANSMIT) + hears(200),
