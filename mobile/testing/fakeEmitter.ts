@@ -3,7 +3,10 @@ import { act } from '@testing-library/react-native';
 
 const listeners = new Set<(call: unknown) => void>();
 
-/** Stands in for socket.io-client. */
+/**
+ * Stands in for socket.io-client.
+ * @public Only the mock in setup.ts loads it.
+ */
 export function io(): object {
   let listener: (call: unknown) => void;
   return {

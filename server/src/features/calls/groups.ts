@@ -11,7 +11,7 @@ import { totalsBetween } from '../../ledger/totals';
 import { invalid } from '../../refusal';
 import { periodKey, tallyPeriods } from './periods';
 import { callsIn, type Scope } from './scope';
-import { ofCampaign, rollupSums, tallyCalls, tallyInFlight, type Tally } from './tallies';
+import { rollupSums, tallyCalls, tallyInFlight, type Tally } from './tallies';
 
 type Folder = Exclude<Grouping, TimeGrouping>;
 
@@ -32,11 +32,11 @@ function addUp(tallies: Tally[], keyOf: (key: Tally['key']) => string): CallGrou
 }
 
 async function tallyCampaigns(db: Db, scope: Scope): Promise<Tally[]> {
-  const { buyer } = scope;
+  const { buyer, campaignId } = scope;
   const ended = await totalsBetween(db, scope.fromMs, scope.toMs)
     .select(['campaignId as key', ...rollupSums(scope)])
     .where('buyerWorkspaceId', '=', buyer.id)
-    .where(ofCampaign(scope))
+    .where('campaignId', campaignId ? '=' : 'is not', campaignId ?? null)
     .groupBy('campaignId')
     .$narrowType<{ key: string }>()
     .execute();

@@ -4,7 +4,7 @@ import { totalsByRange } from '../../ledger/totals';
 import { DAY_MS, dayRange, localTime, QUARTER_HOUR_MS } from '../../platform/localTime';
 import { localTimestamp } from './read';
 import type { Scope } from './scope';
-import { ofCampaign, rollupSums, type Tally } from './tallies';
+import { rollupSums, type Tally } from './tallies';
 
 const HOUR_MS = 4 * QUARTER_HOUR_MS;
 
@@ -29,7 +29,7 @@ async function busyPeriods(
   grouping: TimeGrouping,
   count: number,
 ): Promise<Range[]> {
-  const { buyer } = scope;
+  const { buyer, campaignId } = scope;
   const spanMs = grouping === 'hour' ? QUARTER_HOUR_MS : DAY_MS;
   const buckets = await db
     .selectFrom('callTotals')
@@ -39,7 +39,7 @@ async function busyPeriods(
     .where('spanMs', '=', spanMs)
     .where('bucketMs', '>', scope.fromMs - spanMs)
     .where('bucketMs', '<', scope.toMs)
-    .where(ofCampaign(scope))
+    .$if(!!campaignId, (totals) => totals.where('campaignId', '=', campaignId ?? null))
     .orderBy('bucketMs', 'desc')
     .limit(grouping === 'hour' ? 4 * (count + 1) : count + 1)
     .execute();
@@ -66,17 +66,18 @@ export async function tallyPeriods(
   grouping: TimeGrouping,
   limit: number,
 ): Promise<{ tallies: Tally[]; moreBeforeMs: number | undefined }> {
-  const { buyer } = scope;
+  const { buyer, campaignId } = scope;
   const found = await busyPeriods(db, scope, grouping, limit + 1);
   const periods = found.slice(0, limit);
   const rows = await totalsByRange(db, periods)
-    .select(['rangeIndex', ...rollupSums(scope)])
+    .select(['rangeIndex', 'campaignId', ...rollupSums(scope)])
     .where('buyerWorkspaceId', '=', buyer.id)
-    .where(ofCampaign(scope))
-    .groupBy('rangeIndex')
+    .groupBy(['rangeIndex', 'campaignId'])
     .execute();
+  // Not in SQL, where it makes the planner test every row of the buyer against every period.
+  const wanted = rows.filter((row) => !campaignId || row.campaignId === campaignId);
   return {
-    tallies: rows.map((row) => ({ ...row, key: periods[row.rangeIndex]?.fromMs ?? 0 })),
+    tallies: wanted.map((row) => ({ ...row, key: periods[row.rangeIndex]?.fromMs ?? 0 })),
     moreBeforeMs: found.length > limit ? periods.at(-1)?.fromMs : undefined,
   };
 }

@@ -53,8 +53,3 @@ export function rollupSums({ qualified }: Scope) {
     ofQualified('spendCents').as('charge'),
   ] as const;
 }
-
-/** Written so that no index serves it: the campaign's would read every rival's rows too. */
-export function ofCampaign({ campaignId }: Scope): RawBuilder<boolean> {
-  return campaignId ? sql`campaign_id::text = ${campaignId}` : sql`campaign_id is not null`;
-}
