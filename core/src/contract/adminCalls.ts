@@ -86,7 +86,7 @@ export const adminCallsEndpoints = {
   closeCall: endpoint({
     method: 'POST',
     path: '/admin/calls/:id/close',
-    summary: 'Closes a stuck call, free of charge, and releases what it holds',
+    summary: 'Closes a stuck call and releases what it holds. Only its real end can charge it.',
     access: 'admin',
     params: idParams,
     output: tracedCallSchema,

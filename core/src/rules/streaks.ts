@@ -1,6 +1,6 @@
 export const MISSED_RUN_LIMIT = 5;
 export const SHORT_RUN_LIMIT = 20;
-export const PENALTY_MS = 15 * 60_000;
+const PENALTY_MS = 15 * 60_000;
 
 export const PENALTY_REASONS = ['missed_run', 'short_run'] as const;
 export type PenaltyReason = (typeof PENALTY_REASONS)[number];

@@ -22,7 +22,7 @@ export function CallFacts({ call }: { call: MarketCall }): ReactNode {
 
   async function close(): Promise<void> {
     const message =
-      "It becomes free, and the buyer's line and held funds are released. This does not hang up the phones.";
+      "The buyer's line and held funds are released, and it is free unless the switch later reports its end. This does not hang up the phones.";
     if (
       await confirm({
         title: 'Close this call?',

@@ -51,6 +51,8 @@ function postgresPool(url: string, max: number): pg.Pool {
     max,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    // Every query here is short, and compiling one can take half a second.
+    onConnect: (client) => client.query('set jit = off'),
   });
   // A lost connection also fails the query that needs it. Unheard, the event ends the process.
   const ignore = (): void => {};

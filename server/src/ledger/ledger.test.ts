@@ -83,7 +83,7 @@ test('a poll learns every changed call, or that it is too far behind', async () 
 
 test('the totals of any range count each of its calls once', async () => {
   const random = createDice(7).roll;
-  const { campaign } = await market.buyerWithBid();
+  const { campaign, buyer } = await market.buyerWithBid();
   const firstMs = market.clock.nowMs();
   const anyQuarter = () =>
     firstMs + Math.floor((random() * 100 * DAY_MS) / QUARTER_HOUR_MS) * QUARTER_HOUR_MS;
@@ -102,7 +102,7 @@ test('the totals of any range count each of its calls once', async () => {
   );
   const sum = (rows) => rows.reduce((calls, row) => calls + row.calls, 0);
   const ofCampaign = (query) => query.selectAll().where('campaignId', '=', campaign.id).execute();
-  const together = await ofCampaign(totalsByRange(market.db, ranges));
+  const together = await ofCampaign(totalsByRange(market.db, buyer.workspaceId, ranges));
   for (const [index, { fromMs, toMs }] of ranges.entries()) {
     expect(sum(await ofCampaign(totalsBetween(market.db, fromMs, toMs)))).toBe(expected[index]);
     expect(sum(together.filter((row) => row.rangeIndex === index))).toBe(expected[index]);

@@ -49,9 +49,10 @@ type RangedTables = Omit<Tables, 'callTotals'> & {
   callTotals: Tables['callTotals'] & { rangeIndex: number };
 };
 
-/** As `totalsBetween`, for many ranges at once. `rangeIndex` says which one a row counts in. */
+/** One buyer's `totalsBetween`, for many ranges at once. `rangeIndex` says which one a row counts in. */
 export function totalsByRange(
   db: Db,
+  buyerId: string,
   ranges: Range[],
 ): SelectQueryBuilder<RangedTables, 'callTotals', object> {
   const stretches = ranges.flatMap((range, index) =>
@@ -59,14 +60,17 @@ export function totalsByRange(
   );
   const column = (name: keyof (typeof stretches)[number]): number[] =>
     stretches.map((stretch) => stretch[name]);
-  // A plain = on the span would let the planner hash the join, and read the whole table.
+  // The offset keeps this one index probe a stretch. Free to choose, the planner reads far more.
   const rows = sql<RangedTables['callTotals']>`(
     select t.*, s.range_index
     from unnest(${column('index')}::integer[], ${column('spanMs')}::bigint[],
                 ${column('fromMs')}::bigint[], ${column('toMs')}::bigint[])
       as s(range_index, span_ms, from_ms, to_ms)
-    join call_totals t
-      on t.span_ms = any (array[s.span_ms]) and t.bucket_ms >= s.from_ms and t.bucket_ms < s.to_ms)`;
+    cross join lateral (
+      select * from call_totals
+      where buyer_workspace_id = ${buyerId} and span_ms = s.span_ms
+        and bucket_ms >= s.from_ms and bucket_ms < s.to_ms
+      offset 0) t)`;
   return db.selectFrom(rows.as('callTotals')) as SelectQueryBuilder<
     RangedTables,
     'callTotals',

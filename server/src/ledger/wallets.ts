@@ -38,8 +38,3 @@ export async function readWallet(db: Db, workspaceId: string): Promise<Wallet> {
     .executeTakeFirst();
   return wallet ?? emptyWallet(workspaceId);
 }
-
-export async function lockWallet(trx: Trx, workspaceId: string): Promise<Wallet> {
-  await lockBooks(trx);
-  return readWallet(trx, workspaceId);
-}

@@ -31,14 +31,13 @@ export async function readLastDays(
   const today = localTime(clock.nowMs(), timeZone).day;
   const dates = Array.from({ length: DAYS_SHOWN }, (_, n) => addDays(today, n + 1 - DAYS_SHOWN));
   const ranges = dates.map((date) => dayRange(date, date, timeZone));
-  const rows = await totalsByRange(db, ranges)
+  const rows = await totalsByRange(db, id, ranges)
     .select(({ fn }) => [
       'rangeIndex',
       fn.sum<number>('calls').as('calls'),
       fn.sum<number>('qualified').as('qualified'),
       fn.sum<number>('spendCents').as('spent'),
     ])
-    .where('buyerWorkspaceId', '=', id)
     .where('campaignId', '=', campaignId)
     .groupBy('rangeIndex')
     .execute();
