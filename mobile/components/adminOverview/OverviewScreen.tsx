@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Chip } from '@/components/common/Chip';
+import { PauseUpdatesChip } from '@/components/common/PauseUpdatesChip';
 import { QueryState } from '@/components/common/QueryState';
 import { Row } from '@/components/common/Row';
 import { Screen } from '@/components/common/Screen';
@@ -25,12 +25,7 @@ export function OverviewScreen(): ReactNode {
         <Text variant="caption" grow>
           Days and times are in {formatZone(timeZone)}
         </Text>
-        <Chip
-          label={isPaused ? 'Resume updates' : 'Pause updates'}
-          icon={isPaused ? 'play' : 'pause'}
-          selected={isPaused}
-          onPress={() => setPaused(!isPaused)}
-        />
+        <PauseUpdatesChip paused={isPaused} onChange={setPaused} />
       </Row>
       <QueryState query={board}>
         {(overview) => (

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Chip } from '@/components/common/Chip';
 import { IconButton } from '@/components/common/IconButton';
+import { PauseUpdatesChip } from '@/components/common/PauseUpdatesChip';
 import { Row } from '@/components/common/Row';
 import { SearchField } from '@/components/common/SearchField';
 import { Stack } from '@/components/common/Stack';
@@ -47,12 +48,7 @@ export function FeedControls(props: Props): ReactNode {
               onPress={() => onChoose({ ...choices, period: onlyToday ? 'all' : 'today' })}
             />
           )}
-          <Chip
-            icon={paused ? 'play' : 'pause'}
-            label={paused ? 'Resume' : 'Pause updates'}
-            selected={paused}
-            onPress={() => onPause(!paused)}
-          />
+          <PauseUpdatesChip paused={paused} onChange={onPause} />
         </Row>
         <Row gap={4}>
           <IconButton

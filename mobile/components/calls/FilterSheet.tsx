@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
-import { Chip, type Option } from '@/components/common/Chip';
+import { ChipGroup } from '@/components/common/ChipGroup';
 import { DateInput } from '@/components/common/form/DateInput';
 import { Labelled } from '@/components/common/form/Labelled';
 import { Select } from '@/components/common/form/Select';
-import { Row } from '@/components/common/Row';
 import { Sheet } from '@/components/common/Sheet';
 import { useCallGroups } from '@/hooks/useCallGroups';
 import { countFilters, NO_FILTERS, OUTCOMES, PERIODS, type CallChoices } from '@/lib/calls/choices';
@@ -37,12 +36,15 @@ export function FilterSheet({ choices, today, onChoose, onClose }: Props): React
       onClose={onClose}
       action={{ label: 'Show calls', onPress: apply, worksOffline: true }}
     >
-      <Choice
-        label="Date"
-        options={PERIODS}
-        value={draft.period}
-        onChange={(period) => change({ period })}
-      />
+      <Labelled label="Date">
+        <ChipGroup
+          wrap
+          label="Date"
+          options={PERIODS}
+          value={draft.period}
+          onChange={(period) => change({ period })}
+        />
+      </Labelled>
       {draft.period === 'range' && (
         <>
           <DateInput
@@ -69,12 +71,15 @@ export function FilterSheet({ choices, today, onChoose, onClose }: Props): React
           change({ campaign: campaigns.find(({ id }) => id === chosen) ?? null })
         }
       />
-      <Choice
-        label="Result"
-        options={OUTCOMES}
-        value={draft.outcome}
-        onChange={(outcome) => change({ outcome })}
-      />
+      <Labelled label="Result">
+        <ChipGroup
+          wrap
+          label="Result"
+          options={OUTCOMES}
+          value={draft.outcome}
+          onChange={(outcome) => change({ outcome })}
+        />
+      </Labelled>
       <Button
         worksOffline
         variant="link"
@@ -83,31 +88,5 @@ export function FilterSheet({ choices, today, onChoose, onClose }: Props): React
         onPress={() => change(NO_FILTERS)}
       />
     </Sheet>
-  );
-}
-
-interface ChoiceProps<Value extends string> {
-  label: string;
-  options: readonly Option<Value>[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
-
-/** Wraps, so that every option is in view. */
-function Choice<Value extends string>(props: ChoiceProps<Value>): ReactNode {
-  return (
-    <Labelled label={props.label}>
-      <Row wrap role="radiogroup" aria-label={props.label} style={{ rowGap: 0 }}>
-        {props.options.map(({ value, label }) => (
-          <Chip
-            key={value}
-            role="radio"
-            label={label}
-            selected={value === props.value}
-            onPress={() => props.onChange(value)}
-          />
-        ))}
-      </Row>
-    </Labelled>
   );
 }
