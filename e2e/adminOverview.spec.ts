@@ -13,7 +13,7 @@ test('the live board follows calls, and stops asking while it is paused', async 
   const { campaign } = await market.buyerWithBid();
   await page.clock.install();
   const admin = controlsOf(await open(market.admin, '/overview'));
-  await expect(admin.text('Days and times are in UTC')).toBeVisible();
+  await expect(admin.text('UTC time')).toBeVisible();
   await market.phoneSwitch.place(campaign);
   await expect(admin.text('$35.00').first()).toBeVisible();
 

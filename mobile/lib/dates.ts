@@ -61,7 +61,7 @@ export function formatClock(clock: string): string {
   return formatInstant(Date.parse(`2000-01-01T${clock}:00Z`), 'time', 'UTC');
 }
 
-/** "America/New York" */
+/** `America/New_York` as `America/New York`. */
 export function formatZone(zone: string): string {
   return zone.replaceAll('_', ' ');
 }

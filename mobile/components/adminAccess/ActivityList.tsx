@@ -5,6 +5,7 @@ import { PagedList } from '@/components/common/PagedList';
 import { Text } from '@/components/common/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { formatZone } from '@/lib/dates';
 
 export function ActivityList({ workspaceId }: { workspaceId: string }): ReactNode {
   const query = usePagedQuery('listWorkspaceActivity', { params: { id: workspaceId } });
@@ -12,7 +13,7 @@ export function ActivityList({ workspaceId }: { workspaceId: string }): ReactNod
   return (
     <PagedList
       query={query}
-      header={<Text variant="caption">Times are in {format.timeZone}.</Text>}
+      header={<Text variant="caption">Times are in {formatZone(format.timeZone)}.</Text>}
       empty={{
         icon: 'time-outline',
         title: 'No activity yet',

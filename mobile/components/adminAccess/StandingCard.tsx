@@ -6,6 +6,7 @@ import { DetailRow } from '@/components/common/DetailRow';
 import { Pill } from '@/components/common/Pill';
 import { KIND_LABELS, WORKSPACE_STATUS_PILLS } from '@/constants/accountLabels';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { formatZone } from '@/lib/dates';
 import { confirm } from '@/lib/feedback';
 
 const SUSPENSION = {
@@ -28,7 +29,7 @@ export function StandingCard({ workspace }: { workspace: Workspace }): ReactNode
       <DetailRow label="Kind" value={KIND_LABELS[kind]} />
       {brand && <DetailRow label="Brand" value={brand.name} />}
       <DetailRow label="Country" value={workspace.country} />
-      <DetailRow label="Time zone" value={workspace.timeZone} />
+      <DetailRow label="Time zone" value={formatZone(workspace.timeZone)} />
       {status === 'suspended' && (
         <Button label="Reinstate" pending={isPending} onPress={() => setStatus('approved')} />
       )}

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Screen } from '@/components/common/Screen';
 import { UnderlineTabs } from '@/components/common/UnderlineTabs';
 import { useFormat } from '@/hooks/useFormat';
+import { formatZone } from '@/lib/dates';
 import { AffiliateTools } from './AffiliateTools';
 import { AllInvoices } from './AllInvoices';
 import { FundingQueue } from './FundingQueue';
@@ -22,7 +23,7 @@ export function AdminBillingScreen(): ReactNode {
   return (
     <Screen
       title="Billing"
-      subtitle={`Times in ${timeZone}`}
+      subtitle={`${formatZone(timeZone)} time`}
       scroll={tab === 'texts'}
       top={<UnderlineTabs tabs={TABS} value={tab} onChange={setTab} />}
     >

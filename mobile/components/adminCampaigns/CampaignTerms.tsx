@@ -49,7 +49,7 @@ export function CampaignTerms({ campaign }: { campaign: ManagedCampaign }): Reac
       <DetailRow label="Longest buffer" value={`${campaign.maxBufferSec} s`} />
       <DetailRow label="Regions" value={campaign.geo.map(regionName).join(', ') || 'Anywhere'} />
       <DetailRow label="Calls are recorded" value={campaign.record ? 'Yes' : 'No'} />
-      <DetailRow label="Campaign id" value={id} />
+      <DetailRow label="Campaign ID" value={id} />
       <Divider />
       <Row wrap>
         <Button

@@ -24,7 +24,7 @@ test("the board names the platform's zone, and the chart draws its days on round
   const replies = { getOverview, getOverviewDays: { days } };
   await renderScreen(<OverviewScreen />, { role: 'admin', replies });
   expect(await screen.findByText('$1,247.00')).toBeOnTheScreen();
-  expect(screen.getByText('Days and times are in America/Chicago')).toBeOnTheScreen();
+  expect(screen.getByText('America/Chicago time')).toBeOnTheScreen();
 
   const chart = await screen.findByLabelText('Revenue, last 7 days: Mon $1,900.00, Tue $1,247.00');
   fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 330 } } });

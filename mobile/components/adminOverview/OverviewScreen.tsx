@@ -1,9 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { PauseUpdatesChip } from '@/components/common/PauseUpdatesChip';
 import { QueryState } from '@/components/common/QueryState';
-import { Row } from '@/components/common/Row';
 import { Screen } from '@/components/common/Screen';
-import { Text } from '@/components/common/Text';
+import { SectionTitle } from '@/components/common/SectionTitle';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { formatZone } from '@/lib/dates';
@@ -20,13 +19,11 @@ export function OverviewScreen(): ReactNode {
   const week = useApiQuery('getOverviewDays', {}, { pollMs: isPaused ? undefined : CHART_POLL_MS });
 
   return (
-    <Screen title="Overview">
-      <Row between>
-        <Text variant="caption" grow>
-          Days and times are in {formatZone(timeZone)}
-        </Text>
-        <PauseUpdatesChip paused={isPaused} onChange={setPaused} />
-      </Row>
+    <Screen title="Overview" subtitle={`${formatZone(timeZone)} time`}>
+      <SectionTitle
+        title="Live board"
+        aside={<PauseUpdatesChip paused={isPaused} onChange={setPaused} />}
+      />
       <QueryState query={board}>
         {(overview) => (
           <>

@@ -63,7 +63,7 @@ export function SignInScreen(): ReactNode {
       {magicLinks !== undefined && (
         <Text variant="caption" align="center">
           Forgot your password?{' '}
-          {magicLinks ? 'The link lets you set a new one.' : 'Ask an admin for a reset link.'}
+          {magicLinks ? 'Use the link to reset it.' : 'Ask an admin for a reset link.'}
         </Text>
       )}
       {asksForLink && <MagicLinkSheet email={email} onClose={() => setAsksForLink(false)} />}

@@ -30,7 +30,7 @@ export function Header({ title, subtitle, back }: HeaderProps): ReactNode {
   const { top } = useSafeAreaInsets();
   const { refreshing, onRefresh } = useRefresh();
   const wide = useIsWide();
-  const owner = brand && brand.name !== name ? `${brand.name} · ${name}` : name;
+  const owner = brand && !name.startsWith(brand.name) ? `${brand.name} · ${name}` : name;
   return (
     <Row
       gap={10}

@@ -24,7 +24,7 @@ export function ReceivingScreen(): ReactNode {
     <>
       <MasterSwitch />
       {Boolean(destinations.items?.length) && (
-        <SectionTitle title="Destinations" aside={<Button small {...add} />} />
+        <SectionTitle title="Destinations" aside={<Button small icon="add" {...add} />} />
       )}
     </>
   );
