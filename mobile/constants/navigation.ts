@@ -15,6 +15,8 @@ export interface Tab {
   tone: Tone;
   section: string;
   permission: Permission;
+  /** The route of the detail screens that belong under it. */
+  detail?: string;
   /** The admin queues whose waiting items its badge counts. */
   queues?: (keyof ReplyOf<'getAdminQueues'>)[];
 }
@@ -23,21 +25,21 @@ export interface Tab {
 export const TABS: readonly Tab[] = [
   { name: 'status', title: 'Status', icon: 'shield-checkmark', tone: 'amber', section: 'Account', permission: 'workspace.read' },
 
-  { name: 'calls', title: 'Calls', icon: 'call', tone: 'blue', section: 'Buying', permission: 'calls.read' },
-  { name: 'campaigns', title: 'Campaigns', icon: 'megaphone', tone: 'violet', section: 'Buying', permission: 'campaigns.read' },
+  { name: 'calls', title: 'Calls', icon: 'call', tone: 'blue', section: 'Buying', permission: 'calls.read', detail: 'call' },
+  { name: 'campaigns', title: 'Campaigns', icon: 'megaphone', tone: 'violet', section: 'Buying', permission: 'campaigns.read', detail: 'campaign' },
   { name: 'receiving', title: 'Receiving', icon: 'headset', tone: 'orange', section: 'Buying', permission: 'receiving.read' },
   { name: 'wallet', title: 'Wallet', icon: 'wallet', tone: 'green', section: 'Workspace', permission: 'wallet.read' },
   { name: 'team', title: 'Team', icon: 'people', tone: 'blue', section: 'Workspace', permission: 'team.read' },
-  { name: 'support', title: 'Support', icon: 'chatbubbles', tone: 'violet', section: 'Workspace', permission: 'support.use' },
+  { name: 'support', title: 'Support', icon: 'chatbubbles', tone: 'violet', section: 'Workspace', permission: 'support.use', detail: 'ticket' },
 
   { name: 'overview', title: 'Overview', icon: 'pulse', tone: 'blue', section: 'Marketplace', permission: 'admin' },
   { name: 'applications', title: 'Applications', shortTitle: 'Applicants', icon: 'document-text', tone: 'green', section: 'Marketplace', permission: 'admin', queues: ['applications'] },
-  { name: 'marketplace', title: 'Campaigns & offers', shortTitle: 'Campaigns', icon: 'megaphone', tone: 'violet', section: 'Marketplace', permission: 'admin' },
-  { name: 'quality', title: 'Quality & disputes', shortTitle: 'Quality', icon: 'flag', tone: 'orange', section: 'Marketplace', permission: 'admin', queues: ['disputes', 'flaggedCalls'] },
-  { name: 'access', title: 'Access', icon: 'key', tone: 'amber', section: 'Back office', permission: 'admin' },
+  { name: 'marketplace', title: 'Campaigns & offers', shortTitle: 'Campaigns', icon: 'megaphone', tone: 'violet', section: 'Marketplace', permission: 'admin', detail: 'admin-campaign' },
+  { name: 'quality', title: 'Quality & disputes', shortTitle: 'Quality', icon: 'flag', tone: 'orange', section: 'Marketplace', permission: 'admin', detail: 'admin-call', queues: ['disputes', 'flaggedCalls'] },
+  { name: 'access', title: 'Access', icon: 'key', tone: 'amber', section: 'Back office', permission: 'admin', detail: 'admin-workspace' },
   { name: 'admin-billing', title: 'Billing', icon: 'card', tone: 'green', section: 'Back office', permission: 'admin', queues: ['fundings'] },
   { name: 'reports', title: 'Reports', icon: 'bar-chart', tone: 'blue', section: 'Back office', permission: 'admin' },
-  { name: 'admin-support', title: 'Support', icon: 'chatbubbles', tone: 'violet', section: 'Back office', permission: 'admin', queues: ['tickets'] },
+  { name: 'admin-support', title: 'Support', icon: 'chatbubbles', tone: 'violet', section: 'Back office', permission: 'admin', detail: 'admin-ticket', queues: ['tickets'] },
 
   { name: 'customers', title: 'Customers', icon: 'business', tone: 'blue', section: 'Partner', permission: 'customers.manage' },
   { name: 'pricing', title: 'Pricing', icon: 'pricetags', tone: 'violet', section: 'Partner', permission: 'pricing.manage' },

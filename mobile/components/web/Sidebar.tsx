@@ -18,7 +18,7 @@ export function Sidebar(): ReactNode {
   const { name, brand } = useWorkspace();
   const { top, bottom } = useSafeAreaInsets();
   const tabs = useTabs();
-  const pathname = usePathname();
+  const [, route] = usePathname().split('/');
   return (
     <View
       role="navigation"
@@ -44,13 +44,13 @@ export function Sidebar(): ReactNode {
                 {tab.section}
               </Text>
             )}
-            <SidebarLink tab={tab} active={tab.href === pathname} />
+            <SidebarLink tab={tab} active={route === tab.name || route === tab.detail} />
           </Fragment>
         ))}
       </ScrollView>
       <Stack gap={8}>
         <Divider />
-        <SidebarLink tab={SETTINGS} active={pathname === SETTINGS.href} />
+        <SidebarLink tab={SETTINGS} active={route === 'settings'} />
       </Stack>
     </View>
   );
