@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { FormSheet } from '@/components/common/form/FormSheet';
 import { SelectField } from '@/components/common/form/SelectField';
 import { TextField } from '@/components/common/form/TextField';
-import { InvitationSheet } from '@/components/team/InvitationSheet';
+import { invitationOutcome } from '@/components/team/invitationOutcome';
 import { KIND_LABELS } from '@/constants/accountLabels';
 import { useApiForm } from '@/hooks/useApiForm';
 
@@ -18,7 +18,6 @@ export function NewWorkspaceSheet({ onClose }: { onClose: () => void }): ReactNo
     defaults: { kind: 'partner', name: '', email: '' },
     onSaved: (workspace) => setInvitation(workspace.invitation),
   });
-  if (invitation) return <InvitationSheet invitation={invitation} onClose={onClose} />;
 
   return (
     <FormSheet
@@ -26,6 +25,7 @@ export function NewWorkspaceSheet({ onClose }: { onClose: () => void }): ReactNo
       title="New partner or affiliate"
       submitLabel="Create and invite"
       onClose={onClose}
+      outcome={invitation && invitationOutcome(invitation)}
     >
       <SelectField form={form} name="kind" label="Kind" options={KINDS} />
       <TextField form={form} name="name" label="Business name" kind="name" />

@@ -1,10 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { Banner } from '@/components/common/Banner';
-import { Button } from '@/components/common/Button';
 import { CopyableText } from '@/components/common/CopyableText';
 import { FormSheet } from '@/components/common/form/FormSheet';
 import { TextField } from '@/components/common/form/TextField';
-import { Sheet } from '@/components/common/Sheet';
 import { useApiForm } from '@/hooks/useApiForm';
 
 export function SwitchKeySheet({ onClose }: { onClose: () => void }): ReactNode {
@@ -14,22 +12,30 @@ export function SwitchKeySheet({ onClose }: { onClose: () => void }): ReactNode 
     onSaved: (created) => setKey(created.key),
   });
 
-  if (key) {
-    return (
-      <Sheet title="Your switch key" onClose={onClose}>
-        <Banner
-          tone="amber"
-          icon="key-outline"
-          title="Copy it now"
-          message="It is not shown again. Give it to your phone switch as SWITCH_KEY."
-        />
-        <CopyableText label="Switch key" value={key} />
-        <Button worksOffline label="Done" onPress={onClose} />
-      </Sheet>
-    );
-  }
+  const outcome = key
+    ? {
+        title: 'Your switch key',
+        content: (
+          <>
+            <Banner
+              tone="amber"
+              icon="key-outline"
+              title="Copy it now"
+              message="It is not shown again. Give it to your phone switch as SWITCH_KEY."
+            />
+            <CopyableText label="Switch key" value={key} />
+          </>
+        ),
+      }
+    : null;
   return (
-    <FormSheet form={form} title="New switch key" submitLabel="Create key" onClose={onClose}>
+    <FormSheet
+      form={form}
+      title="New switch key"
+      submitLabel="Create key"
+      onClose={onClose}
+      outcome={outcome}
+    >
       <TextField
         form={form}
         name="name"

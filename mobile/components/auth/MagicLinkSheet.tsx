@@ -1,8 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { Button } from '@/components/common/Button';
 import { FormSheet } from '@/components/common/form/FormSheet';
 import { TextField } from '@/components/common/form/TextField';
-import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { useApiForm, useFormValues } from '@/hooks/useApiForm';
 
@@ -21,16 +19,22 @@ export function MagicLinkSheet({
   });
   const typed = useFormValues(form);
 
-  if (isSent) {
-    return (
-      <Sheet title="Check your email" onClose={onClose}>
-        <Text>A link is on its way to {typed.email.trim()}. It works once, for 10 minutes.</Text>
-        <Button worksOffline label="Done" onPress={onClose} />
-      </Sheet>
-    );
-  }
+  const outcome = isSent
+    ? {
+        title: 'Check your email',
+        content: (
+          <Text>A link is on its way to {typed.email.trim()}. It works once, for 10 minutes.</Text>
+        ),
+      }
+    : null;
   return (
-    <FormSheet form={form} title="Sign in by email" submitLabel="Send link" onClose={onClose}>
+    <FormSheet
+      form={form}
+      title="Sign in by email"
+      submitLabel="Send link"
+      onClose={onClose}
+      outcome={outcome}
+    >
       <TextField form={form} name="email" label="Email" kind="email" submitOnEnter />
     </FormSheet>
   );

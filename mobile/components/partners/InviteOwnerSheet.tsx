@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { FormSheet } from '@/components/common/form/FormSheet';
 import { TextField } from '@/components/common/form/TextField';
 import { useApiForm } from '@/hooks/useApiForm';
-import { InvitationSheet } from '../team/InvitationSheet';
+import { invitationOutcome } from '../team/invitationOutcome';
 
 interface Props {
   customer: Customer;
@@ -18,9 +18,14 @@ export function InviteOwnerSheet({ customer, onClose }: Props): ReactNode {
     defaults: { ownerEmail: customer.ownerEmail ?? '' },
     onSaved: setInvitation,
   });
-  if (invitation) return <InvitationSheet invitation={invitation} onClose={onClose} />;
   return (
-    <FormSheet form={form} title="Invite the owner" submitLabel="Invite" onClose={onClose}>
+    <FormSheet
+      form={form}
+      title="Invite the owner"
+      submitLabel="Invite"
+      onClose={onClose}
+      outcome={invitation && invitationOutcome(invitation)}
+    >
       <TextField
         form={form}
         name="ownerEmail"

@@ -9,7 +9,7 @@ import {
   ApplicationFields,
   type ApplicationValues,
 } from '../applications/ApplicationFields';
-import { InvitationSheet } from '../team/InvitationSheet';
+import { invitationOutcome } from '../team/invitationOutcome';
 
 export function NewCustomerSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { country, timeZone } = useWorkspace();
@@ -28,9 +28,14 @@ export function NewCustomerSheet({ onClose }: { onClose: () => void }): ReactNod
     toBody: applicationBody,
     onSaved: (customer) => setInvitation(customer.invitation),
   });
-  if (invitation) return <InvitationSheet invitation={invitation} onClose={onClose} />;
   return (
-    <FormSheet form={form} title="New customer" submitLabel="Create customer" onClose={onClose}>
+    <FormSheet
+      form={form}
+      title="New customer"
+      submitLabel="Create customer"
+      onClose={onClose}
+      outcome={invitation && invitationOutcome(invitation)}
+    >
       <ApplicationFields form={form}>
         <TextField
           form={form}

@@ -4,7 +4,7 @@ import { FormSheet } from '@/components/common/form/FormSheet';
 import { SelectField } from '@/components/common/form/SelectField';
 import { TextField } from '@/components/common/form/TextField';
 import { useApiForm } from '@/hooks/useApiForm';
-import { InvitationSheet } from './InvitationSheet';
+import { invitationOutcome } from './invitationOutcome';
 import { ROLE_HELP, roleOptions, type Management } from './management';
 
 export function InviteSheet({
@@ -22,7 +22,6 @@ export function InviteSheet({
     defaults: { email: '', role: roles.at(-1)?.value },
     onSaved: setInvitation,
   });
-  if (invitation) return <InvitationSheet invitation={invitation} onClose={onClose} />;
 
   return (
     <FormSheet
@@ -30,6 +29,7 @@ export function InviteSheet({
       title={`Invite to ${workspace.name}`}
       submitLabel="Invite"
       onClose={onClose}
+      outcome={invitation && invitationOutcome(invitation)}
     >
       <TextField form={form} name="email" label="Email" kind="email" />
       <SelectField

@@ -1,23 +1,22 @@
 import type { Invitation } from '@ppc/core/contract/team';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/common/Button';
 import { CopyableText } from '@/components/common/CopyableText';
-import { Sheet } from '@/components/common/Sheet';
+import type { FormOutcome } from '@/components/common/form/FormSheet';
 import { Text } from '@/components/common/Text';
 import { useFormat } from '@/hooks/useFormat';
 
 /** What the inviter sees next: that the mail is on its way, or the link to pass on. */
-export function InvitationSheet({
-  invitation,
-  onClose,
-}: {
-  invitation: Invitation;
-  onClose: () => void;
-}): ReactNode {
-  const { email, link, expiresAt } = invitation;
+export function invitationOutcome(invitation: Invitation): FormOutcome {
+  return {
+    title: invitation.link ? 'Pass this link on' : 'Invitation sent',
+    content: <NextStep {...invitation} />,
+  };
+}
+
+function NextStep({ email, link, expiresAt }: Invitation): ReactNode {
   const format = useFormat();
   return (
-    <Sheet title={link ? 'Pass this link on' : 'Invitation sent'} onClose={onClose}>
+    <>
       <Text>
         {link
           ? `This server sends no mail, so send this link to ${email} yourself. It is shown only now.`
@@ -25,7 +24,6 @@ export function InvitationSheet({
         {expiresAt && ` It works until ${format.date(expiresAt)}.`}
       </Text>
       {link && <CopyableText label="Invitation link" value={link} />}
-      <Button worksOffline label="Done" onPress={onClose} />
-    </Sheet>
+    </>
   );
 }
