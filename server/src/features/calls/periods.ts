@@ -69,15 +69,13 @@ export async function tallyPeriods(
   const { buyer, campaignId } = scope;
   const found = await busyPeriods(db, scope, grouping, limit + 1);
   const periods = found.slice(0, limit);
-  const rows = await totalsByRange(db, periods)
-    .select(['rangeIndex', 'campaignId', ...rollupSums(scope)])
-    .where('buyerWorkspaceId', '=', buyer.id)
-    .groupBy(['rangeIndex', 'campaignId'])
+  const rows = await totalsByRange(db, buyer.id, periods)
+    .select(['rangeIndex', ...rollupSums(scope)])
+    .$if(!!campaignId, (totals) => totals.where('campaignId', '=', campaignId ?? null))
+    .groupBy('rangeIndex')
     .execute();
-  // Not in SQL, where it makes the planner test every row of the buyer against every period.
-  const wanted = rows.filter((row) => !campaignId || row.campaignId === campaignId);
   return {
-    tallies: wanted.map((row) => ({ ...row, key: periods[row.rangeIndex]?.fromMs ?? 0 })),
+    tallies: rows.map((row) => ({ ...row, key: periods[row.rangeIndex]?.fromMs ?? 0 })),
     moreBeforeMs: found.length > limit ? periods.at(-1)?.fromMs : undefined,
   };
 }
