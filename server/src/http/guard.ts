@@ -28,13 +28,13 @@ export function createGuard(app: FastifyInstance, ctx: Context): Guard {
       return null;
     }
 
-    const user = await authenticate(ctx, token);
-    userIds.set(request, user.userId);
+    const signIn = await authenticate(ctx, token);
+    userIds.set(request, signIn.user.userId);
     const count = await countRequest(request);
     if (!count.isAllowed && count.isExceeded) {
       throw tooMany(`Too many requests. Try again in ${count.ttlInSeconds} s.`);
     }
-    if (access === 'signedIn') return user;
-    return authorize(ctx, user, request.headers['x-workspace-id']?.toString(), access);
+    if (access === 'signedIn') return signIn.user;
+    return authorize(ctx, signIn, request.headers['x-workspace-id']?.toString(), access);
   };
 }

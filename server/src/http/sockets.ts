@@ -3,43 +3,54 @@ import { contract } from '@ppc/core/contract/index';
 import type { FastifyInstance } from 'fastify';
 import { Server, type Socket } from 'socket.io';
 import type { Context } from '../context';
-import { readCallsById } from '../features/calls/read';
-import type { Member } from '../handler';
+import { readCallsById, type Buyer } from '../features/calls/read';
 import { createBatcher } from '../platform/batcher';
 import type { CallChange } from '../platform/live';
 import { openLiveRelay, type LiveRelay } from '../platform/liveRelay';
+import { groupBy } from '../platform/maps';
 import { Refusal, unauthorized, unavailable } from '../refusal';
-import { authenticate, authorize } from './authenticate';
+import { authenticate, authorize, readSignIns } from './authenticate';
 
-const GATHER_MS = 10;
+const GATHER_MS = 40;
 // Phones send nothing but their handshake.
 const MAX_MESSAGE_BYTES = 4096;
 
 type Silent = Record<string, never>;
-type Phone = Socket<Silent, CallEvents, Silent, { workspaceId?: string }>;
+type Phone = Socket<Silent, CallEvents, Silent, { token: string; workspaceId: string }>;
 
-async function admit(ctx: Context, phone: Phone): Promise<Member> {
+const { access, output } = contract.getCall;
+
+async function admit(ctx: Context, phone: Phone): Promise<void> {
   const { data: auth } = socketAuth.safeParse(phone.handshake.auth);
   if (!auth) throw unauthorized();
-  const workspaceId = phone.data.workspaceId ?? auth.workspaceId ?? undefined;
-  return authorize(ctx, await authenticate(ctx, auth.token), workspaceId, contract.getCall.access);
+  const signIn = await authenticate(ctx, auth.token);
+  const { workspace } = authorize(ctx, signIn, auth.workspaceId ?? undefined, access);
+  phone.data = { token: auth.token, workspaceId: workspace.id };
 }
 
 /** Checks every listener afresh, so that removal, sign-out and MFA expiry end an open socket. */
 async function tell(ctx: Context, phones: Phone[], callIds: string[]): Promise<void> {
-  let updates;
-  for (const phone of phones) {
+  const signInOf = await readSignIns(
+    ctx,
+    phones.map(({ data }) => data.token),
+  );
+  const buyers: Buyer[] = [];
+  const admitted = phones.filter((phone) => {
     try {
-      const member = await admit(ctx, phone);
-      updates ??= (await readCallsById(ctx.db, member.workspace, callIds)).map((call) =>
-        contract.getCall.output.encode(call),
-      );
+      const { token, workspaceId } = phone.data;
+      buyers.push(authorize(ctx, signInOf(token), workspaceId, access).workspace);
+      return true;
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       phone.disconnect(true);
-      continue;
+      return false;
     }
-    for (const update of updates) phone.emit('call:update', update);
+  });
+  const phonesOf = groupBy(admitted, ({ data }) => data.workspaceId);
+  for (const call of await readCallsById(ctx.db, buyers, callIds)) {
+    const update = output.encode(call);
+    for (const phone of phonesOf.get(call.buyerWorkspaceId) ?? [])
+      phone.emit('call:update', update);
   }
 }
 
@@ -54,31 +65,28 @@ export function mountSockets(app: FastifyInstance, ctx: Context): void {
 
   io.use((phone, next) => {
     admit(ctx, phone).then(
-      ({ workspace }) => {
-        phone.data.workspaceId = workspace.id;
-        next();
-      },
+      () => next(),
       (error: unknown) => {
         const { code, message } = error instanceof Refusal ? error : unavailable();
         next(Object.assign(new Error(message), { data: { code, message } }));
       },
     );
   });
-  io.on('connection', (phone) => phone.join(phone.data.workspaceId ?? []));
+  io.on('connection', (phone) => phone.join(phone.data.workspaceId));
 
   const outbox = createBatcher<CallChange>(GATHER_MS, deliver, ({ stack }) =>
     ctx.log.error({ stack }, 'Live update failed'),
   );
 
-  async function deliver(changes: CallChange[]): Promise<void> {
-    const callIdsOf = new Map<string, Set<string>>();
-    for (const { id, buyerWorkspaceId: room } of changes) {
-      if (room) callIdsOf.set(room, (callIdsOf.get(room) ?? new Set<string>()).add(id));
-    }
-    for (const [room, callIds] of callIdsOf) {
-      const phones = [...(rooms.get(room) ?? [])].flatMap((id) => io.sockets.sockets.get(id) ?? []);
-      await tell(ctx, phones, [...callIds]);
-    }
+  function deliver(changes: CallChange[]): Promise<void> {
+    const phones = [...new Set(changes.map(({ buyerWorkspaceId }) => buyerWorkspaceId ?? ''))]
+      .flatMap((room) => [...(rooms.get(room) ?? [])])
+      .flatMap((id) => io.sockets.sockets.get(id) ?? []);
+    return tell(
+      ctx,
+      phones,
+      changes.map(({ id }) => id),
+    );
   }
 
   function hear(changes: CallChange[]): void {

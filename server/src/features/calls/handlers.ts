@@ -20,14 +20,14 @@ export const callsHandlers: Handlers<typeof callsEndpoints> = {
     readCallPage(ctx.db, scopeOf(ctx, caller.workspace, query), query),
 
   async getCall({ db }, { caller, params }) {
-    const [call] = await readCallsById(db, caller.workspace, [params.id]);
+    const [call] = await readCallsById(db, [caller.workspace], [params.id]);
     if (!call) throw notFound();
     return call;
   },
 
   async listCallChanges({ db, clock }, { caller: { workspace }, query }) {
     const { seq, callIds } = await readCallChanges(db, workspace.id, query.since);
-    const items = callIds && (await readCallsById(db, workspace, callIds));
+    const items = callIds && (await readCallsById(db, [workspace], callIds));
     return { items, seq, serverTime: clock.nowMs() };
   },
 

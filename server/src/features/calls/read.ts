@@ -102,11 +102,16 @@ export function presentCall(row: SoldCall, buyer: Buyer): Call {
   };
 }
 
-/** Leaves out any id that is not the buyer's. */
-export async function readCallsById(db: Db, buyer: Buyer, ids: string[]): Promise<Call[]> {
+/** Leaves out any id that is not one of these buyers'. */
+export async function readCallsById(db: Db, buyers: Buyer[], ids: string[]): Promise<Call[]> {
   if (ids.length === 0) return [];
-  const rows = await withDetails(callsOf(db, buyer))
+  const rows = await withDetails(db.selectFrom('calls'))
+    .select('buyerWorkspaceId')
     .where(sql<SqlBool>`calls.id = any (${ids}::uuid[])`)
     .execute();
-  return rows.map((row) => presentCall(row, buyer));
+  const buyersById = new Map(buyers.map((buyer) => [buyer.id, buyer]));
+  return rows.flatMap((row) => {
+    const buyer = buyersById.get(row.buyerWorkspaceId ?? '');
+    return buyer ? presentCall(row, buyer) : [];
+  });
 }

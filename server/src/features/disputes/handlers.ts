@@ -17,7 +17,7 @@ export const disputesHandlers: Handlers<typeof disputesEndpoints> = {
   async submitDispute({ db, clock, live }, { caller: { workspace }, params, body }) {
     const dispute = await db.transaction().execute(async (trx) => {
       await lockBooks(trx);
-      const [call] = await readCallsById(trx, workspace, [params.id]);
+      const [call] = await readCallsById(trx, [workspace], [params.id]);
       if (!call) throw notFound();
       const createdAtMs = clock.nowMs();
       const refusal = whyNotDisputable(call, createdAtMs);
