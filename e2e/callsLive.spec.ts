@@ -28,7 +28,7 @@ test('Pause updates makes no request for 12 s, and resuming catches up', async (
   await expect(rows).toHaveCount(0);
   await expect(text(/new call/)).toHaveCount(0);
 
-  await press('Resume');
+  await press('Resume updates');
   await expect(rows).toHaveCount(1);
 });
 
