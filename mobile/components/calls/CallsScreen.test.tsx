@@ -63,7 +63,7 @@ test('Pause updates closes the socket, and resuming opens one again', async () =
   expect(openSockets()).toBe(1);
   fireEvent.press(screen.getByRole('button', { name: 'Pause updates' }));
   expect(openSockets()).toBe(0);
-  fireEvent.press(screen.getByRole('button', { name: 'Resume' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Resume updates' }));
   expect(openSockets()).toBe(1);
 });
 
