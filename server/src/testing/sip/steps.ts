@@ -80,6 +80,8 @@ export const caller = {
 };
 
 const TAG = ';tag=buyer-[call_number]';
+// Sent at once, a final reply can overtake the 180 in another SIP worker, and sipp then gives up.
+const PICK_UP = talk(300);
 const ACKED = '<recv request="ACK"/>';
 const remember = (header: string, name: string): string =>
   `<ereg regexp=".*" search_in="hdr" header="${header}:" assign_to="${name}"/>`;
@@ -100,8 +102,9 @@ export const buyer = {
     `<recv request="INVITE" rrs="true"><action>${remember('From', 'caller')}${remember('To', 'buyer')}</action></recv>` +
     '<Reference variables="caller,buyer"/>' +
     RINGING,
-  answers: send([...reply('200 OK', TAG), CONTACT, ...sdp()], RETRANSMIT) + ACKED,
-  refuses: (status: string): string => send([...reply(status, TAG), CONTACT, ...NO_BODY]) + ACKED,
+  answers: PICK_UP + send([...reply('200 OK', TAG), CONTACT, ...sdp()], RETRANSMIT) + ACKED,
+  refuses: (status: string): string =>
+    PICK_UP + send([...reply(status, TAG), CONTACT, ...NO_BODY]) + ACKED,
   isCancelled: agreesTo('CANCEL') + TERMINATED,
   // Some phone systems keep repeating their 180. The period avoids the 30 s at which CANCEL comes.
   ringsUntilCancelled:
