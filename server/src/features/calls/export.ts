@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import type { Call } from '@ppc/core/contract/calls';
 import { centsToDecimal } from '@ppc/core/rules/money';
 import type { Db } from '../../db/tables';
@@ -7,7 +8,7 @@ import { readCallPage } from './list';
 import type { Scope } from './scope';
 
 // Small enough that routing never waits long for the embedded database's one connection.
-const ROWS_PER_READ = 250;
+const ROWS_PER_READ = 100;
 
 const yesOrNo = (fact: unknown): string => (fact ? 'yes' : 'no');
 
@@ -32,7 +33,10 @@ async function* pagesOf(db: Db, scope: Scope): AsyncGenerator<CsvRow[]> {
   const cells = Object.values(COLUMNS);
   let cursor: string | undefined;
   do {
+    const startedAtMs = performance.now();
     const { items, nextCursor } = await readCallPage(db, scope, { limit: ROWS_PER_READ, cursor });
+    // Resting as long as the read took leaves half of the database's time to everyone else.
+    await setTimeout(performance.now() - startedAtMs);
     yield items.map((call) => cells.map((cell) => cell(call)));
     cursor = nextCursor ?? undefined;
   } while (cursor);
