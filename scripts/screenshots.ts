@@ -1,6 +1,7 @@
 import { chromium, type Page } from '@playwright/test';
 import { DESKTOP, PHONE } from '../e2e/support/sizes';
 import { packagePath } from '../server/src/packagePath';
+import { HOUR_MS } from '../server/src/platform/localTime';
 import { requireProgram } from '../server/src/testing/programs';
 import { Server } from '../server/src/testing/system/server';
 
@@ -8,7 +9,6 @@ import { Server } from '../server/src/testing/system/server';
 
 const SETTLE_MS = 1500;
 const AFTERNOON_UTC = 19;
-const HOUR_MS = 3_600_000;
 const GAP = 12;
 
 async function picture(page: Page): Promise<Buffer> {

@@ -2,10 +2,11 @@ import { WEEKDAYS, type WallTime, type Weekday } from '@ppc/core/rules/hours';
 import { DateTime, IANAZone } from 'luxon';
 import { getOrAdd } from './maps';
 
-const MINUTE_MS = 60_000;
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
 /** Every zone's offset, and every change of it, falls on a quarter of an hour. */
 export const QUARTER_HOUR_MS = 15 * MINUTE_MS;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
 
 export interface LocalTime extends WallTime {
   /** `YYYY-MM-DD` */

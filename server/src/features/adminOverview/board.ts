@@ -1,8 +1,7 @@
 import type { MarketDay, Overview } from '@ppc/core/contract/adminOverview';
 import type { Db } from '../../db/tables';
-import { addDays, dayRange, localTime } from '../../platform/localTime';
+import { addDays, dayRange, localTime, MINUTE_MS } from '../../platform/localTime';
 
-const MINUTE_MS = 60_000;
 const CHART_DAYS = 7;
 
 function selectDay(db: Db, date: string, timeZone: string) {

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { MINUTE_MS } from '../../platform/localTime';
 import { tooMany } from '../../refusal';
 
-const MINUTE_MS = 60_000;
 const WINDOW_MS = 15 * MINUTE_MS;
 
 export interface Limit {

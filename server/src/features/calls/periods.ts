@@ -1,12 +1,10 @@
 import { TIME_KEY_LENGTH, type TimeGrouping } from '@ppc/core/contract/calls';
 import type { Db } from '../../db/tables';
 import { totalsByRange } from '../../ledger/totals';
-import { DAY_MS, dayRange, localTime, QUARTER_HOUR_MS } from '../../platform/localTime';
+import { DAY_MS, dayRange, HOUR_MS, localTime, QUARTER_HOUR_MS } from '../../platform/localTime';
 import { localTimestamp } from './read';
 import type { Scope } from './scope';
 import { rollupSums, type Tally } from './tallies';
-
-const HOUR_MS = 4 * QUARTER_HOUR_MS;
 
 type Range = Pick<Scope, 'fromMs' | 'toMs'>;
 
